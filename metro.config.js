@@ -1,0 +1,6 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { bundleInjected } = require('./scripts/bundleInjected');
+
+bundleInjected();
+
+module.exports = getDefaultConfig(__dirname);
