@@ -1,0 +1,20 @@
+import type { Timings } from '../shared/timings';
+import type { CastDrivers } from './castDriver';
+import type { Fetch } from './fetch';
+import type { PageView } from './pageView';
+import type { Permissions } from './permissions';
+import type { Repository } from './repository';
+import type { System } from './system';
+import type { Wifi } from './wifi';
+
+/** All that the app needs from where it runs. An entry point hands it to `App`. */
+export interface Platform {
+  timings: Timings;
+  repository: Repository;
+  system: System;
+  permissions: Permissions;
+  wifi: Wifi;
+  fetch: Fetch;
+  drivers: CastDrivers;
+  PageView: PageView;
+}

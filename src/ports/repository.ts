@@ -1,0 +1,11 @@
+/** A record to store, or to delete when `value` is null. */
+export interface RecordChange {
+  id: string;
+  value: object | null;
+}
+
+export interface Repository {
+  /** The collection's records, not yet validated. One that cannot be read is skipped and left in storage. */
+  readAll(collection: string): Promise<unknown[]>;
+  write(collection: string, changes: RecordChange[]): Promise<void>;
+}
