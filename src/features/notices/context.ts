@@ -1,0 +1,4 @@
+import { createServiceContext } from '../../shared/serviceContext';
+import type { Notices } from './notices';
+
+export const [NoticesContext, useNotices] = createServiceContext<Notices>('Notices');

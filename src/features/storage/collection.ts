@@ -1,0 +1,74 @@
+import { Mutex } from 'es-toolkit';
+import type { ZodType } from 'zod';
+import type { Unsubscribe } from '../../ports/events';
+import type { Repository } from '../../ports/repository';
+import { createEmitter } from '../../shared/emitter';
+
+export class StorageError extends Error {
+  override readonly name = 'StorageError';
+}
+
+/** Stored records, held in memory. A change shows at once; if storage refuses it, it is undone and rejects. */
+export interface Collection<Item> {
+  get(id: string): Item | undefined;
+  /** The same array until something changes. */
+  all(): readonly Item[];
+  put(items: readonly Item[]): Promise<void>;
+  remove(ids: readonly string[]): Promise<void>;
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export async function openCollection<Item extends { id: string }>(
+  repository: Repository,
+  name: string,
+  schema: ZodType<Item>,
+): Promise<Collection<Item>> {
+  type Change = { id: string; value: Item | null };
+
+  const stored = new Map<string, Item>();
+  for (const record of await repository.readAll(name)) {
+    const { data } = schema.safeParse(record);
+    if (data) stored.set(data.id, data);
+  }
+  const shown = new Map(stored);
+  const events = createEmitter<{ changed: [] }>();
+  const writing = new Mutex();
+  let snapshot: Item[] | null = null;
+
+  function apply(records: Map<string, Item>, changes: Change[]) {
+    for (const { id, value } of changes) {
+      if (value) records.set(id, value);
+      else records.delete(id);
+    }
+  }
+
+  function show(changes: Change[]) {
+    apply(shown, changes);
+    snapshot = null;
+    events.emit('changed');
+  }
+
+  async function write(changes: Change[]) {
+    if (changes.length === 0) return;
+    show(changes);
+    await writing.acquire();
+    try {
+      await repository.write(name, changes);
+      apply(stored, changes);
+    } catch (cause) {
+      const notOvertaken = changes.filter(({ id, value }) => (shown.get(id) ?? null) === value);
+      show(notOvertaken.map(({ id }) => ({ id, value: stored.get(id) ?? null })));
+      throw new StorageError(`Could not write ${name}`, { cause });
+    } finally {
+      writing.release();
+    }
+  }
+
+  return {
+    get: (id) => shown.get(id),
+    all: () => (snapshot ??= [...shown.values()]),
+    put: (items) => write(items.map((value) => ({ id: value.id, value }))),
+    remove: (ids) => write(ids.map((id) => ({ id, value: null }))),
+    subscribe: (listener) => events.on('changed', listener),
+  };
+}

@@ -1,0 +1,3 @@
+import { notices } from './notices';
+
+export const en = { notices } as const;
