@@ -1,0 +1,53 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { getChromePath } from 'chrome-launcher';
+import { attempt } from 'es-toolkit';
+import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
+
+export interface ChromiumOptions {
+  /** No name or address resolves but `localhost`, its subdomains and 127.x.x.x. */
+  loopbackOnly?: boolean;
+  args?: string[];
+}
+
+const quietFlags = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+const loopbackFlags = [
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE *.localhost, EXCLUDE 127.*.*.*',
+  '--no-proxy-server',
+];
+
+function findChromium(): string {
+  const { CHROME_PATH, PATH = '' } = process.env;
+  if (CHROME_PATH) {
+    if (existsSync(CHROME_PATH)) return CHROME_PATH;
+    throw new Error(`Chromium was not found at ${CHROME_PATH}. Correct CHROME_PATH, or unset it.`);
+  }
+  const plainChromium = [
+    ...PATH.split(path.delimiter).map((folder) => path.join(folder, 'chromium')),
+    '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  ];
+  const found = plainChromium.find(existsSync) ?? attempt(getChromePath)[1];
+  if (found) return found;
+  throw new Error('Chromium was not found. Install Chromium or Google Chrome, or set CHROME_PATH to it.');
+}
+
+/** Throws, saying what to do, when the computer has no Chromium. */
+export function chromiumLaunchOptions({ loopbackOnly = false, args = [] }: ChromiumOptions = {}): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    // Playwright turns the sandbox off by default, and Chromium refuses it to root.
+    chromiumSandbox: process.getuid?.() !== 0,
+    args: [...quietFlags, ...(loopbackOnly ? loopbackFlags : []), ...args],
+  };
+}
+
+export async function launchChromium(options?: ChromiumOptions): Promise<Browser> {
+  return chromium.launch(chromiumLaunchOptions(options));
+}
