@@ -1,0 +1,6 @@
+import type { AreaRoutes } from './areaRoutes';
+import { browserRoutes } from './browserRoutes';
+import { castRoutes } from './castRoutes';
+
+/** In the order of their tabs. */
+export const areas: AreaRoutes[] = [castRoutes, browserRoutes];

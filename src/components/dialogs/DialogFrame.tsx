@@ -1,0 +1,64 @@
+import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTransition } from '../../theme/motion';
+import { radius, sizes, space } from '../../theme/tokens';
+import { Button, Text } from '../kit';
+
+export interface Closable {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface Props extends Closable {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+export function DialogFrame({
+  isOpen,
+  onClose,
+  title,
+  message,
+  children,
+  closesOutside,
+}: Props & { closesOutside: boolean }) {
+  const transition = useTransition();
+  return (
+    <AlertDialog isOpen={isOpen} onClose={onClose} closeOnOverlayClick={closesOutside} avoidKeyboard>
+      <AlertDialogBackdrop {...transition} />
+      <AlertDialogContent aria-label={title} {...transition} style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="title" numberOfLines={4}>
+            {title}
+          </Text>
+          {message ? <Text color="inkMuted">{message}</Text> : null}
+          {children}
+        </ScrollView>
+      </AlertDialogContent>
+    </AlertDialog>
+  );
+}
+
+export function DialogButtons({ onCancel, ...main }: ComponentProps<typeof Button> & { onCancel(): void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button tone="quiet" label={t('common.cancel')} onPress={onCancel} style={styles.button} />
+      <Button {...main} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { width: '90%', maxWidth: sizes.dialog, maxHeight: '85%', flexShrink: 1, borderRadius: radius.xl },
+  content: { gap: space.sm, padding: space.xl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.md },
+  button: { flexGrow: 1, minWidth: 100 },
+});

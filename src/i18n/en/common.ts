@@ -1,0 +1,27 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  retry: 'Retry',
+  openSettings: 'Open Settings',
+  clearText: 'Clear text',
+  loading: 'Loading',
+  live: 'LIVE',
+  moreFor: 'More for {{title}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  secondsLeft: '{{seconds}} s left',
+  minutesLeft: '{{minutes}} min left',
+  hoursLeft: '{{hours}} h left',
+  hoursAndMinutesLeft: '{{hours}} h {{minutes}} min left',
+  storageFailed: {
+    title: "Sofabeam couldn't open its storage",
+    message: 'Nothing has been deleted. Free up some space on this phone and try again.',
+  },
+  crashed: {
+    title: 'Something went wrong',
+    message: 'Your history and files are safe, and whatever is on the TV keeps playing.',
+  },
+} as const;
