@@ -1,0 +1,118 @@
+import { noop } from 'es-toolkit';
+import type { Emits } from '../../ports/events';
+import type { TcpConnection } from '../../ports/sockets';
+import { CastError } from '../../shared/castError';
+import { createEmitter } from '../../shared/emitter';
+import { withDeadline } from '../deadline';
+import { createFrameReader, encodeFrame, type Frame } from './frames';
+import { readMessage, type Message } from './messages';
+import { namespaces, PLATFORM_ID, type Command } from './protocol';
+
+const SENDER_ID = 'sender-0';
+const HEARTBEAT_MS = 5_000;
+const LONGEST_SILENCE_MS = 3 * HEARTBEAT_MS;
+
+type ChannelEvents = { message: [message: Message, frame: Frame] };
+
+/** Requests and replies over one TLS connection. */
+export interface Channel extends Emits<ChannelEvents> {
+  /** Resolves after listeners have heard the reply, or with null when the destination goes away instead. */
+  request(destination: string, namespace: string, command: Command, timeoutMs: number): Promise<Message | null>;
+  /** The destination is known to be gone. */
+  forget(destination: string): void;
+  isOpen(): boolean;
+  close(): void;
+}
+
+interface PendingRequest {
+  destination: string;
+  resolve(reply: Message | null): void;
+  reject(error: CastError): void;
+}
+
+export function createChannel(connection: TcpConnection): Channel {
+  const events = createEmitter<ChannelEvents>();
+  const readFrames = createFrameReader();
+  const greeted = new Set<string>();
+  const pending = new Map<number, PendingRequest>();
+  // Replies to other senders are broadcast with their request ids, so ours start where theirs are unlikely to be.
+  let lastRequestId = Math.floor((1 + Math.random()) * 1e8);
+  let lastHeardAt = Date.now();
+  let reads = 0;
+  let closedBy: CastError | null = null;
+
+  function close(reason = new CastError('unreachable', 'The connection to the TV closed')) {
+    if (closedBy) return;
+    closedBy = reason;
+    clearInterval(heartbeat);
+    connection.destroy();
+    pending.forEach(({ reject }) => reject(reason));
+  }
+
+  /** Timers stand still while an app is suspended, and Android reports no reset, so the clock decides. */
+  function isOpen() {
+    if (Date.now() - lastHeardAt >= LONGEST_SILENCE_MS) close();
+    return !closedBy;
+  }
+
+  function write(destination: string, namespace: string, command: Command) {
+    const frame = encodeFrame({ source: SENDER_ID, destination, namespace, payload: JSON.stringify(command) });
+    connection.write(frame).then(noop, () => close());
+  }
+
+  function forget(destination: string) {
+    greeted.delete(destination);
+    for (const request of pending.values()) if (request.destination === destination) request.resolve(null);
+  }
+
+  function receive(frame: Frame) {
+    const message = readMessage(frame.payload);
+    if (!message || closedBy) return;
+    if (message.type === 'PING') return write(PLATFORM_ID, namespaces.heartbeat, { type: 'PONG' });
+    if (message.type === 'CLOSE') {
+      if (frame.source === PLATFORM_ID) return close();
+      forget(frame.source);
+    }
+    events.emit('message', message, frame);
+    if (message.type !== 'LAUNCH_STATUS')
+      pending.get(message.requestId || message.launchRequestId || 0)?.resolve(message);
+  }
+
+  async function request(destination: string, namespace: string, command: Command, timeoutMs: number) {
+    if (closedBy) throw closedBy;
+    const requestId = ++lastRequestId;
+    const readsBefore = reads;
+    if (!greeted.has(destination)) write(destination, namespaces.connection, { type: 'CONNECT' });
+    greeted.add(destination);
+    write(destination, namespace, { ...command, requestId });
+    const reply = new Promise<Message | null>((resolve, reject) =>
+      pending.set(requestId, { destination, resolve, reject }),
+    );
+    try {
+      return await withDeadline(reply, timeoutMs);
+    } catch (error) {
+      if (reads === readsBefore) close(new CastError('timeout', 'The TV has fallen silent'));
+      throw error;
+    } finally {
+      pending.delete(requestId);
+    }
+  }
+
+  const heartbeat = setInterval(() => {
+    if (isOpen()) write(PLATFORM_ID, namespaces.heartbeat, { type: 'PING' });
+  }, HEARTBEAT_MS);
+
+  connection.on('close', () => close());
+  connection.on('data', (chunk) => {
+    lastHeardAt = Date.now();
+    reads++;
+    try {
+      readFrames(chunk).forEach(receive);
+    } catch (error) {
+      if (!(error instanceof CastError)) throw error;
+      close(error);
+    }
+  });
+
+  return { on: events.on, request, forget, isOpen, close: () => close() };
+}
