@@ -1,0 +1,20 @@
+import pTimeout from 'p-timeout';
+import { CastError } from '../../shared/castError';
+
+/** Rejects with `timeout` after `ms`. However it ends, whatever `work` still has under way is aborted. */
+export async function within<Result>(
+  ms: number,
+  work: (signal: AbortSignal) => Promise<Result>,
+  outer?: AbortSignal,
+): Promise<Result> {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  if (outer?.aborted) abort();
+  outer?.addEventListener('abort', abort);
+  try {
+    return await pTimeout(work(controller.signal), { milliseconds: ms, message: new CastError('timeout') });
+  } finally {
+    outer?.removeEventListener('abort', abort);
+    abort();
+  }
+}

@@ -1,0 +1,63 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+import type { Fetch } from '../../ports/fetch';
+import { CastError } from '../../shared/castError';
+
+/** The longest real replies, lists of formats, are about a tenth of this. */
+const MAX_REPLY_BYTES = 256 * 1024;
+
+export interface Reply {
+  status: number;
+  text: string;
+}
+
+export type Http = (request: AxiosRequestConfig<string>, signal: AbortSignal) => Promise<Reply>;
+
+async function readBounded({ body }: Response): Promise<string> {
+  if (!body) return '';
+  const reader = body.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  let size = 0;
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    size += part.value.length;
+    if (size > MAX_REPLY_BYTES) {
+      await reader.cancel();
+      throw new CastError('badReply', `The reply is over ${MAX_REPLY_BYTES} bytes`);
+    }
+    text += decoder.decode(part.value, { stream: true });
+  }
+  return text;
+}
+
+export function createHttp(fetch: Fetch): Http {
+  // React Native's Response has no body stream, so there axios would buffer a whole reply before it checked
+  // `maxContentLength`. With no Request class axios passes a plain URL, as the port wants, but no `credentials`.
+  const env = {
+    Request: null,
+    Response: null,
+    async fetch(url: string, init: RequestInit) {
+      const response = await fetch(url, { ...init, credentials: 'omit' });
+      return { status: response.status, headers: response.headers, text: () => readBounded(response) };
+    },
+  };
+  const client = axios.create({
+    adapter: 'fetch',
+    // axios documents `null` for these classes, but its types leave it out.
+    env: env as unknown as AxiosRequestConfig['env'],
+    // TVs close idle connections without a word, and the next request on one is lost.
+    headers: { Accept: '*/*', Connection: 'close', 'User-Agent': 'Sofabeam/1.0 UPnP/1.0 DLNADOC/1.50' },
+    responseType: 'text',
+    maxRedirects: 0,
+    validateStatus: null,
+  });
+
+  return async (request, signal) => {
+    try {
+      const { status, data } = await client.request<string>({ ...request, signal });
+      return { status, text: data };
+    } catch (error) {
+      if (error instanceof Error && error.cause instanceof CastError) throw error.cause;
+      throw new CastError(signal.aborted ? 'timeout' : 'unreachable', String(error));
+    }
+  };
+}
