@@ -17,4 +17,6 @@ export interface Platform {
   fetch: Fetch;
   drivers: CastDrivers;
   PageView: PageView;
+  /** Sites that the Browser's start page always offers. */
+  bookmarks: { title: string; url: string }[];
 }
