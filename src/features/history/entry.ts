@@ -1,0 +1,10 @@
+import { z } from 'zod';
+import { webVideoSchema } from '../detection/webVideo';
+
+export const historyEntrySchema = webVideoSchema.extend({
+  id: z.string(),
+  playedAt: z.iso.datetime(),
+  lastPositionSec: z.number().nonnegative(),
+});
+
+export type WebHistoryEntry = z.infer<typeof historyEntrySchema>;
