@@ -1,0 +1,103 @@
+import { createStore } from 'zustand/vanilla';
+import type { WebVideo } from '../detection/webVideo';
+import { detailsOf, type Castable, type QueueItem } from '../queue/item';
+import { later, type SessionCore } from './core';
+import type { Playback, StartOptions } from './playback';
+import { carryOnPoint } from './state';
+
+/** The list that an item was tapped in, which is walked while nothing is queued. */
+export interface Playlist {
+  has(direction: 'previous' | 'next'): boolean;
+  /** Moves along the list. `finished` is a natural end, which may repeat the item. */
+  step(direction: 'previous' | 'next' | 'finished'): Castable | null;
+}
+
+export interface CastRequest {
+  media: Castable;
+  /** 0 starts over. By default a web video resumes from its History entry. */
+  startSec?: number;
+  /** All the videos of the open page that this one was just found on. Without it, a link counts as a saved one. */
+  foundWith?: readonly WebVideo[];
+  playlist?: Playlist;
+}
+
+export type Lineup = ReturnType<typeof createLineup>;
+
+/** Decides what plays, and what plays next. */
+export function createLineup(core: SessionCore, playback: Playback) {
+  const { queue } = core;
+  /** What the viewer asked for, or null when the current item came from the queue. */
+  const store = createStore<{ request: CastRequest | null }>(() => ({ request: null }));
+  const playlist = () => (queue.store.getState().waiting.length > 0 ? undefined : store.getState().request?.playlist);
+
+  function isAgain({ media, playlist: list }: CastRequest) {
+    const { cast } = core.now();
+    const sameEntry = media.sourceType === 'web' && media.entryId !== null && media.entryId === cast?.entryId;
+    return sameEntry || media.refId === cast?.item.refId || (!!list && list === store.getState().request?.playlist);
+  }
+
+  function cast(request: CastRequest) {
+    const { currentItemId } = core.now();
+    if (isAgain(request)) queue.remove(({ id }) => id === currentItemId);
+    store.setState({ request });
+    playback.start(queue.insertAsCurrent(request.media), { startSec: request.startSec });
+  }
+
+  function playQueued(item: QueueItem) {
+    store.setState({ request: null });
+    queue.makeCurrent(item);
+    playback.start(item);
+  }
+
+  function step(direction: 'previous' | 'next' | 'finished'): boolean {
+    if (!core.now().tv) return false;
+    const list = playlist();
+    const media = list?.step(direction);
+    if (media) cast({ media, playlist: list });
+    if (list) return !!media;
+
+    const { played, waiting } = queue.store.getState();
+    const item = direction === 'previous' ? played.at(-1) : waiting[0];
+    if (item) playQueued(item);
+    return !!item;
+  }
+
+  const runOut = () => queue.remove(() => true);
+
+  /** A photo has no end of its own. One that was cast by itself stays until something is queued behind it. */
+  function timePhoto() {
+    later(core.turn(), core.preferences.get().slideshowSec * 1000, () => {
+      if (queue.store.getState().waiting.length > 0) return void step('finished');
+      if (store.getState().request) return timePhoto();
+      core.notices.watch(playback.stop());
+      runOut();
+    });
+  }
+
+  playback.on('finished', () => step('finished') || runOut());
+  playback.on('began', () => {
+    const item = core.now().cast?.item;
+    if (item && detailsOf(item).kind === 'photo') timePhoto();
+  });
+
+  return {
+    store,
+    cast,
+    playQueued,
+    step,
+
+    has(direction: 'previous' | 'next'): boolean {
+      const { played, waiting } = queue.store.getState();
+      return playlist()?.has(direction) ?? (direction === 'previous' ? played : waiting).length > 0;
+    },
+
+    /** Loads the current item again, from where it had got to. */
+    carryOn(options: StartOptions = {}) {
+      const { cast: active } = core.now();
+      if (!active) return;
+      const isQueued = queue.store.getState().current?.id === active.item.id;
+      const item = isQueued ? active.item : queue.insertAsCurrent(active.item);
+      playback.start(item, { startSec: carryOnPoint(active), ...options });
+    },
+  };
+}
