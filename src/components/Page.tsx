@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/context';
 import { layout } from '../theme/layout';
 import { sizes, space } from '../theme/tokens';
+import { TvChip } from './casting/TvChip';
 import { IconButton, Text } from './kit';
 
 interface BodyProps {
@@ -26,6 +27,7 @@ export function TabPage({ title, ...body }: BodyProps & { title: string }) {
         <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.tabTitle}>
           {title}
         </Text>
+        <TvChip />
       </View>
       <Body {...body} />
     </View>

@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { en } from './en';
+import * as en from './en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,7 +11,7 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: { ...en } } },
   initAsync: false,
   // Nothing is drawn as HTML.
   interpolation: { escapeValue: false },

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useCallback, useId, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { KitProvider } from '../kit';
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DialogsContext, type Confirmation, type Menu, type Prompt } from './context';
@@ -13,16 +14,19 @@ export function DialogsProvider({ children }: { children: ReactNode }) {
 
   return (
     <DialogsContext value={dialogs}>
-      {children}
-      <>{shownMenu}</>
-      <>{shownConfirmation}</>
-      <>{shownPrompt}</>
+      <KitProvider>
+        {children}
+        {shownMenu}
+        {shownConfirmation}
+        {shownPrompt}
+      </KitProvider>
     </DialogsContext>
   );
 }
 
 /** Keeps the last request after closing, so that its text stays while the overlay fades. */
 function useOverlay<Request extends object>(Overlay: ComponentType<Request & Closable>) {
+  const id = useId();
   const [shown, setShown] = useState<{ request: Request; turn: number; isOpen: boolean }>();
   const open = useCallback(
     (request: Request) => setShown((last) => ({ request, turn: (last?.turn ?? 0) + 1, isOpen: true })),
@@ -32,6 +36,6 @@ function useOverlay<Request extends object>(Overlay: ComponentType<Request & Clo
 
   return [
     open,
-    shown && <Overlay key={shown.turn} {...shown.request} isOpen={shown.isOpen} onClose={close} />,
+    shown && <Overlay key={id + shown.turn} {...shown.request} isOpen={shown.isOpen} onClose={close} />,
   ] as const;
 }

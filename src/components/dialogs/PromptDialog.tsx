@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNotices } from '../../features/notices/context';
 import { space } from '../../theme/tokens';
@@ -19,12 +19,18 @@ function PromptForm({ label, initialText = '', submitLabel, input, onSubmit, isO
   const [text, setText] = useState(initialText);
   const [problem, setProblem] = useState<string | null>(null);
   const [isBusy, setBusy] = useState(false);
+  const attempt = useRef<AbortController>(null);
+
+  useEffect(() => () => attempt.current?.abort(), [isOpen]);
 
   function submit() {
     if (isBusy || !isOpen) return;
+    attempt.current = new AbortController();
     setBusy(true);
     setProblem(null);
-    const answered = onSubmit(text).then((refusal) => (refusal === null ? onClose() : setProblem(refusal)));
+    const answered = onSubmit(text, attempt.current.signal).then((refusal) =>
+      refusal === null ? onClose() : setProblem(refusal),
+    );
     notices.watch(answered.finally(() => setBusy(false)));
   }
 

@@ -30,7 +30,7 @@ export interface Prompt {
   submitLabel: string;
   input?: Pick<TextInputProps, 'placeholder' | 'keyboardType' | 'autoCapitalize' | 'autoCorrect' | 'selectTextOnFocus'>;
   /** Resolves with what is wrong, which shows beside the field, or with null to close the dialog. */
-  onSubmit(text: string): Promise<string | null>;
+  onSubmit(text: string, cancelled: AbortSignal): Promise<string | null>;
 }
 
 /** Opens a menu or a question over any screen. The object never changes, so rows may hold on to it. */

@@ -4,6 +4,7 @@ export { Button, type Action } from './Button';
 export { Card, Group, GroupItem } from './Card';
 export { Icon, IconWell, type IconName } from './Icon';
 export { IconButton } from './IconButton';
+export { KitProvider } from './KitProvider';
 export { ProgressBar, ProgressLine } from './ProgressBar';
 export { Row } from './Row';
 export { GroupHeading, SectionHeading } from './SectionHeading';

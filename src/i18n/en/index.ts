@@ -1,13 +1,10 @@
-import { browser } from './browser';
-import { castTab } from './castTab';
-import { common } from './common';
-import { history } from './history';
-import { notices } from './notices';
-
-export const en = {
-  browser,
-  castTab,
-  common,
-  history,
-  notices,
-} as const;
+export { browser } from './browser';
+export { castTab } from './castTab';
+export { casting } from './casting';
+export { common } from './common';
+export { history } from './history';
+export { notices } from './notices';
+export { picker } from './picker';
+export { remote } from './remote';
+export { transport } from './transport';
+export { tv } from './tv';

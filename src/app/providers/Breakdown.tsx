@@ -1,0 +1,33 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KitProvider, StatusPanel } from '../../components/kit';
+
+/** Takes the whole screen when the app itself cannot be shown. */
+export function Breakdown({ cause, onRetry }: { cause: 'storageFailed' | 'crashed'; onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <KitProvider>
+      <StatusPanel
+        tone="problem"
+        icon="alert-circle"
+        title={t(`common.${cause}.title`)}
+        message={t(`common.${cause}.message`)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </KitProvider>
+  );
+}
+
+/** The services live above this, so a cast goes on while the screens are drawn afresh. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  override render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return <Breakdown cause="crashed" onRetry={() => this.setState({ hasCrashed: false })} />;
+  }
+}
