@@ -2,7 +2,7 @@ import { delay, noop } from 'es-toolkit';
 import type { CastDriverEvents, FoundDevice, MirrorOnlyDevice } from '../../ports/castDriver';
 import type { Emitter } from '../../shared/emitter';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import { parseDescription, type RendererDescription } from './description';
 import { hasNoPicture, parseFormats } from './formats';
 import type { Http } from './http';

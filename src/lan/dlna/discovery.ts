@@ -4,7 +4,7 @@ import type { Endpoint, Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
 import type { Emitter } from '../../shared/emitter';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import { createDirectory, looksTheSame } from './directory';
 import type { Http } from './http';
 import { search, type SearchReply } from './ssdp';

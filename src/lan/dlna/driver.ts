@@ -5,7 +5,7 @@ import type { Endpoint, Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import { createDiscovery } from './discovery';
 import { spellForTv } from './formats';
 import { createHttp, type Http } from './http';
@@ -34,7 +34,9 @@ function openLink(device: FoundDevice, http: Http, timings: Timings, onChange: (
   function currentStatus(): TvStatus {
     const { status, controls } = transport.current();
     const { volume, muted, isFixed } = sound.current();
-    return { ...status, volume, muted, can: { ...controls, volume: place.device.volumeUrl !== null && !isFixed } };
+    const stopReason = status.state === 'stopped' ? (status.stopReason ?? 'stopped') : null;
+    const can = { ...controls, volume: place.device.volumeUrl !== null && !isFixed };
+    return { ...status, stopReason, volume, muted, can };
   }
 
   return { place, transport, sound, currentStatus };

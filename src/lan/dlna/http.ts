@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { Fetch } from '../../ports/fetch';
 import { CastError } from '../../shared/castError';
+import { readBounded } from '../../shared/readBounded';
 
 /** The longest real replies, lists of formats, are about a tenth of this. */
 const MAX_REPLY_BYTES = 256 * 1024;
@@ -12,21 +13,10 @@ export interface Reply {
 
 export type Http = (request: AxiosRequestConfig<string>, signal: AbortSignal) => Promise<Reply>;
 
-async function readBounded({ body }: Response): Promise<string> {
-  if (!body) return '';
-  const reader = body.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
-  let size = 0;
-  for (let part = await reader.read(); !part.done; part = await reader.read()) {
-    size += part.value.length;
-    if (size > MAX_REPLY_BYTES) {
-      await reader.cancel();
-      throw new CastError('badReply', `The reply is over ${MAX_REPLY_BYTES} bytes`);
-    }
-    text += decoder.decode(part.value, { stream: true });
-  }
-  return text;
+async function readText(response: Response): Promise<string> {
+  const bytes = await readBounded(response, MAX_REPLY_BYTES + 1);
+  if (bytes.length > MAX_REPLY_BYTES) throw new CastError('badReply', `The reply is over ${MAX_REPLY_BYTES} bytes`);
+  return new TextDecoder().decode(bytes);
 }
 
 export function createHttp(fetch: Fetch): Http {
@@ -37,7 +27,7 @@ export function createHttp(fetch: Fetch): Http {
     Response: null,
     async fetch(url: string, init: RequestInit) {
       const response = await fetch(url, { ...init, credentials: 'omit' });
-      return { status: response.status, headers: response.headers, text: () => readBounded(response) };
+      return { status: response.status, headers: response.headers, text: () => readText(response) };
     },
   };
   const client = axios.create({

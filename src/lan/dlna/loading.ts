@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { castErrorCode } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import { handOver, offerPlay, QUICK_POLL_MS } from './handOver';
 import type { Item } from './metadata';
 import { ended, withStatus, type Playback } from './playback';
@@ -21,7 +21,7 @@ interface LoadingParts {
   timings: Timings;
   /** Runs a command once those before it are done. */
   inTurn: <Result>(command: () => Promise<Result>) => Promise<Result>;
-  /** Hears how the start went. After `neverStarted` it may still hear of a late success. */
+  /** Hears once how the start went, unless it is abandoned. */
   onOutcome(playback: Playback): void;
 }
 
@@ -85,19 +85,11 @@ export function startLoading(parts: LoadingParts, item: Item, playback: Playback
 
   async function watch() {
     const since = Date.now();
-    const neverStarted = ended(playback, 'failed', 'neverStarted');
-
-    async function pollFor(ms: number) {
-      while (Date.now() - since < ms) {
-        await poll();
-        await delay(Date.now() - since < EAGER_MS ? QUICK_POLL_MS : PATIENT_POLL_MS, { signal: work.signal });
-      }
+    while (Date.now() - since < timings.playbackStartMs * LATE_START_FACTOR) {
+      await poll();
+      await delay(Date.now() - since < EAGER_MS ? QUICK_POLL_MS : PATIENT_POLL_MS, { signal: work.signal });
     }
-
-    await pollFor(timings.playbackStartMs);
-    onOutcome(neverStarted);
-    await pollFor(timings.playbackStartMs * LATE_START_FACTOR);
-    work.abort();
+    finish(ended(playback, 'failed', 'neverStarted'));
   }
 
   const loaded = send(load);

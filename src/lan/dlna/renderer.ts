@@ -4,7 +4,7 @@ import { CastError, castErrorCode } from '../../shared/castError';
 import { isSameLink } from '../../shared/sameLink';
 import type { Timings } from '../../shared/timings';
 import { parseClockTime, toClockTime } from './clockTime';
-import { within } from './deadline';
+import { within } from './within';
 import type { Http } from './http';
 import { callAction, FAULT, isRefusal, type Inputs, type Outputs, type ServiceName } from './soap';
 

@@ -1,7 +1,7 @@
 import { clamp, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import type { Renderer } from './renderer';
 import { FAULT, isRefusal } from './soap';
 

@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
-import { within } from './deadline';
+import { within } from './within';
 import { QUICK_POLL_MS, SETTLE_MS } from './handOver';
 import { startLoading, type Loading } from './loading';
 import { isPhoto, type Item } from './metadata';

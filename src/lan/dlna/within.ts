@@ -1,5 +1,4 @@
-import pTimeout from 'p-timeout';
-import { CastError } from '../../shared/castError';
+import { withDeadline } from '../deadline';
 
 /** Rejects with `timeout` after `ms`. However it ends, whatever `work` still has under way is aborted. */
 export async function within<Result>(
@@ -12,7 +11,7 @@ export async function within<Result>(
   if (outer?.aborted) abort();
   outer?.addEventListener('abort', abort);
   try {
-    return await pTimeout(work(controller.signal), { milliseconds: ms, message: new CastError('timeout') });
+    return await withDeadline(work(controller.signal), ms);
   } finally {
     outer?.removeEventListener('abort', abort);
     abort();
