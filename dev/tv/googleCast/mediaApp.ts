@@ -115,7 +115,10 @@ export function openMediaApp({ player, quirks, broadcast, onTimedOut, onScreenTa
 
   return {
     handle(request: CastRequest, reply: Reply) {
-      if (request.type === 'LOAD' && request.media) return void load(request.media, request, reply);
+      if (quirks().hungApp) return;
+      if (request.type === 'LOAD' && request.media) {
+        return void load(request.media, quirks().leavesLoadUnanswered ? { ...request, requestId: 0 } : request, reply);
+      }
       if (request.type !== 'GET_STATUS') return control(request, reply);
       const isEmpty = quirks().emptyStatuses && statusRequests++ % 2 === 0;
       reply({ type: 'MEDIA_STATUS', status: isEmpty ? [] : entries(!quirks().omitsMedia) });

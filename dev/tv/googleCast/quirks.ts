@@ -1,6 +1,6 @@
 /** How real Cast receivers differ from a plain one. HLS always needs CORS headers and the right segment hints. */
 export const noCastQuirks = {
-  /** Everything that it sends is this late. */
+  /** All that it sends but its heartbeat is this late. */
   replyDelayMs: 0,
   /** The media app takes this long to open. */
   launchDelayMs: 0,
@@ -22,6 +22,10 @@ export const noCastQuirks = {
   answersLaunchEarly: false,
   /** Takes a load and stays on its logo. */
   loadsForever: false,
+  /** Plays what it is sent, but never answers the load itself. */
+  leavesLoadUnanswered: false,
+  /** Its media app answers nothing. */
+  hungApp: false,
   /** Says PAUSED before it starts to play. */
   startsPaused: false,
   /** Says PLAYING while its position stands still. */
@@ -50,7 +54,7 @@ export const noCastQuirks = {
   quitsAfterPauseMs: 20 * 60_000,
   /** The media app closes after this long with nothing to play. */
   quitsAfterIdleMs: 5 * 60_000,
-  /** Pings this often, and hangs up on a sender that has not answered by the next time. 0 is never. */
+  /** Pings this often, and hangs up on a sender that keeps not answering. 0 is never. */
   pingsEveryMs: 0,
   /** Writes its frames a few bytes at a time. */
   splitsFrames: false,

@@ -12,6 +12,7 @@ import type { CastQuirks } from './quirks';
 import { readRequest, type CastRequest } from './requests';
 
 const SPLIT_BYTES = 23;
+const MOST_UNANSWERED_PINGS = 5;
 const oversizedFrameStart = Uint8Array.of(0, 1, 0, 1, 8, 0);
 
 export const castCertificate = onlyOnce(async () => {
@@ -32,8 +33,10 @@ interface Sender {
   /** The destinations that it has sent CONNECT to. Others neither hear it nor talk to it. */
   greeted: Set<string>;
   isCutOff: boolean;
-  owesPong: boolean;
-  outbox: Promise<void>;
+  unansweredPings: number;
+  /** Each keeps its messages in order: those held back by a delay, and those being written. */
+  delayed: Promise<void>;
+  writing: Promise<void>;
 }
 
 /** A receiver's TLS server, virtual connections and heartbeat. */
@@ -53,11 +56,13 @@ export async function createSenders({ quirks, isReachable, onRequest }: SendersO
 
   function send(sender: Sender, route: Omit<Frame, 'payload'>, message: Command) {
     if (sender.isCutOff) return;
-    const due = quirks().replyDelayMs > 0 && setTimeout(quirks().replyDelayMs, null, { ref: false });
-    sender.outbox = sender.outbox
-      .then(() => due || null)
-      .then(() => write(sender, { ...route, payload: JSON.stringify(message) }))
-      .catch(() => void sender.socket.destroy());
+    const frame = { ...route, payload: JSON.stringify(message) };
+    const enqueue = () => {
+      sender.writing = sender.writing.then(() => write(sender, frame)).catch(() => void sender.socket.destroy());
+    };
+    if (route.namespace === namespaces.heartbeat) return enqueue();
+    const due = quirks().replyDelayMs > 0 ? setTimeout(quirks().replyDelayMs, null, { ref: false }) : null;
+    sender.delayed = sender.delayed.then(() => due).then(enqueue);
   }
 
   function receive(sender: Sender, frame: Frame) {
@@ -68,20 +73,26 @@ export async function createSenders({ quirks, isReachable, onRequest }: SendersO
     if (request.type === 'CONNECT') sender.greeted.add(destination);
     else if (request.type === 'CLOSE') sender.greeted.delete(destination);
     else if (request.type === 'PING') reply({ type: 'PONG' });
-    else if (request.type === 'PONG') sender.owesPong = false;
+    else if (request.type === 'PONG') sender.unansweredPings = 0;
     else if (sender.greeted.has(destination)) {
       onRequest(request, frame, (message) => reply({ requestId: request.requestId, ...message }));
     }
   }
 
   function ping(sender: Sender) {
-    if (sender.owesPong) sender.socket.destroy();
-    sender.owesPong = true;
+    if (sender.unansweredPings++ === MOST_UNANSWERED_PINGS) sender.socket.destroy();
     send(sender, { source: PLATFORM_ID, destination: '*', namespace: namespaces.heartbeat }, { type: 'PING' });
   }
 
   const server = tls.createServer({ ...(await castCertificate()), noDelay: true }, (socket) => {
-    const sender: Sender = { socket, greeted: new Set(), isCutOff: false, owesPong: false, outbox: Promise.resolve() };
+    const sender: Sender = {
+      socket,
+      greeted: new Set(),
+      isCutOff: false,
+      unansweredPings: 0,
+      delayed: Promise.resolve(),
+      writing: Promise.resolve(),
+    };
     const readFrames = createFrameReader();
     const pings = quirks().pingsEveryMs > 0 ? setInterval(ping, quirks().pingsEveryMs, sender) : undefined;
     senders.add(sender);

@@ -10,7 +10,9 @@ import { namespaces, PLATFORM_ID, type Command } from './protocol';
 
 const SENDER_ID = 'sender-0';
 const HEARTBEAT_MS = 5_000;
-const LONGEST_SILENCE_MS = 3 * HEARTBEAT_MS;
+const LONGEST_SILENCE_MS = 2 * HEARTBEAT_MS;
+/** Twice this leaves a command the time to go again over a new connection. */
+const PROBE_MS = 2_000;
 
 type ChannelEvents = { message: [message: Message, frame: Frame] };
 
@@ -38,18 +40,19 @@ export function createChannel(connection: TcpConnection): Channel {
   // Replies to other senders are broadcast with their request ids, so ours start where theirs are unlikely to be.
   let lastRequestId = Math.floor((1 + Math.random()) * 1e8);
   let lastHeardAt = Date.now();
-  let reads = 0;
+  let probe: ReturnType<typeof setTimeout> | undefined;
   let closedBy: CastError | null = null;
 
   function close(reason = new CastError('unreachable', 'The connection to the TV closed')) {
     if (closedBy) return;
     closedBy = reason;
     clearInterval(heartbeat);
+    clearTimeout(probe);
     connection.destroy();
     pending.forEach(({ reject }) => reject(reason));
   }
 
-  /** Timers stand still while an app is suspended, and Android reports no reset, so the clock decides. */
+  /** Timers stand still while an app is suspended, and the TV hangs up meanwhile, so the clock decides. */
   function isOpen() {
     if (Date.now() - lastHeardAt >= LONGEST_SILENCE_MS) close();
     return !closedBy;
@@ -58,6 +61,16 @@ export function createChannel(connection: TcpConnection): Channel {
   function write(destination: string, namespace: string, command: Command) {
     const frame = encodeFrame({ source: SENDER_ID, destination, namespace, payload: JSON.stringify(command) });
     connection.write(frame).then(noop, () => close());
+  }
+
+  const ping = () => write(PLATFORM_ID, namespaces.heartbeat, { type: 'PING' });
+
+  /** Android reports no reset. A TV that is only busy still answers a ping. */
+  function expectAnswer() {
+    probe ??= setTimeout(() => {
+      probe = setTimeout(() => close(), PROBE_MS);
+      ping();
+    }, PROBE_MS);
   }
 
   function forget(destination: string) {
@@ -81,31 +94,27 @@ export function createChannel(connection: TcpConnection): Channel {
   async function request(destination: string, namespace: string, command: Command, timeoutMs: number) {
     if (closedBy) throw closedBy;
     const requestId = ++lastRequestId;
-    const readsBefore = reads;
     if (!greeted.has(destination)) write(destination, namespaces.connection, { type: 'CONNECT' });
     greeted.add(destination);
     write(destination, namespace, { ...command, requestId });
     const reply = new Promise<Message | null>((resolve, reject) =>
       pending.set(requestId, { destination, resolve, reject }),
     );
-    try {
-      return await withDeadline(reply, timeoutMs);
-    } catch (error) {
-      if (reads === readsBefore) close(new CastError('timeout', 'The TV has fallen silent'));
-      throw error;
-    } finally {
-      pending.delete(requestId);
-    }
+    expectAnswer();
+    return withDeadline(reply, timeoutMs).finally(() => pending.delete(requestId));
   }
 
   const heartbeat = setInterval(() => {
-    if (isOpen()) write(PLATFORM_ID, namespaces.heartbeat, { type: 'PING' });
+    if (!isOpen()) return;
+    expectAnswer();
+    ping();
   }, HEARTBEAT_MS);
 
   connection.on('close', () => close());
   connection.on('data', (chunk) => {
     lastHeardAt = Date.now();
-    reads++;
+    clearTimeout(probe);
+    probe = undefined;
     try {
       readFrames(chunk).forEach(receive);
     } catch (error) {

@@ -1,7 +1,8 @@
 import { clamp, noop } from 'es-toolkit';
 import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
-import { stopped } from './item';
+import { withDeadline } from '../deadline';
+import { afterAppClosed } from './item';
 import type { LoadRequest } from './loadCommand';
 import { assertAccepted } from './messages';
 import type { Command } from './protocol';
@@ -19,7 +20,7 @@ export function createControls(link: TvLink, timings: Timings) {
 
   async function command(mediaCommand: Command) {
     const meantFor = start;
-    await start?.settled;
+    if (state.item().state === 'loading') await withDeadline(start?.settled ?? Promise.resolve(), timings.commandMs);
     if (state.item().mediaSessionId === null) await link.refresh();
     if (start !== meantFor) return;
     const { mediaSessionId, isPhoto, stopReason } = state.item();
@@ -31,10 +32,21 @@ export function createControls(link: TvLink, timings: Timings) {
   /** Closing the app gives the TV back. Stopping only the media would leave a logo, or a photo, on its screen. */
   async function closeApp() {
     const ours = link.app();
-    const wasReplaced = state.item().stopReason === 'replaced';
-    await link.readApps();
-    if (!ours || wasReplaced || link.app()?.transportId !== ours.transportId) return;
+    // An app that has hung says nothing, and must close all the same.
+    await Promise.all([link.readApps(), withDeadline(link.readMedia(), timings.commandMs / 4).catch(noop)]);
+    if (!ours || state.isTakenOver() || link.app()?.transportId !== ours.transportId) return;
     assertAccepted(await link.askTv({ type: 'STOP', sessionId: ours.sessionId }));
+  }
+
+  async function stop() {
+    const meantFor = start;
+    const isLaunching = state.item().state === 'loading' && !link.app();
+    start?.abandon();
+    if (isLaunching) start?.settled.then(() => (start === meantFor ? stop() : undefined)).catch(noop);
+    const closing = state.whileStopping(closeApp());
+    stopping = closing.catch(noop);
+    if (!isLaunching) await closing;
+    if (start === meantFor) state.update((item) => afterAppClosed(item, 'us'));
   }
 
   async function setVolume(volume: { level: number } | { muted: boolean }) {
@@ -59,14 +71,7 @@ export function createControls(link: TvLink, timings: Timings) {
       state.update((item) => ({ ...item, startSec: currentTime }));
       return state.whileSeeking(command({ type: 'SEEK', currentTime }));
     },
-    async stop() {
-      const meantFor = start;
-      start?.abandon();
-      const closing = state.whileStopping(closeApp());
-      stopping = closing.catch(noop);
-      await closing;
-      if (start === meantFor) state.update((item) => (item.stopReason ? item : stopped(item, 'stopped')));
-    },
+    stop,
     setVolume: (level: number) => setVolume({ level: clamp(level, 0, 100) / 100 }),
     setMute: (muted: boolean) => setVolume({ muted }),
     async getPosition() {

@@ -72,7 +72,9 @@ export function createDialer(sockets: Sockets, discovery: Discovery, commandMs: 
   async function findAt(at: Endpoint): Promise<FoundDevice> {
     const { channel, info } = await greet(at);
     channel.close();
-    const device = describedDevice(at, info);
+    const described = describedDevice(at, info);
+    const known = info?.deviceId ? undefined : discovery.lastSeenAt(described.controlUrl);
+    const device = known ? { ...known, lastSeen: described.lastSeen } : described;
     discovery.report(device);
     return device;
   }

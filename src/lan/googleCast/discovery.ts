@@ -49,5 +49,11 @@ export function createDiscovery(serviceBrowser: ServiceBrowser, events: Emitter<
     }
   }
 
-  return { scan, browse, report, lastSeen: (id: string) => devices.get(id) };
+  return {
+    scan,
+    browse,
+    report,
+    lastSeen: (id: string) => devices.get(id),
+    lastSeenAt: (url: string) => [...devices.values()].find(({ controlUrl }) => controlUrl === url),
+  };
 }

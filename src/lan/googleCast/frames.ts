@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { attempt } from 'es-toolkit';
 import { PbfReader, PbfWriter } from 'pbf';
 import { CastError } from '../../shared/castError';
 
@@ -12,20 +13,17 @@ export interface Frame {
 
 const MAX_FRAME_BYTES = 65_536;
 const LENGTH_BYTES = 4;
-const VERSION_TAG = 1;
-const PAYLOAD_TYPE_TAG = 5;
-const textFields = new Map<number, keyof Frame>([
-  [2, 'source'],
-  [3, 'destination'],
-  [4, 'namespace'],
-  [6, 'payload'],
-]);
+const tags = { version: 1, source: 2, destination: 3, namespace: 4, payloadType: 5, payload: 6 };
+const textFields = ['source', 'destination', 'namespace', 'payload'] as const;
 
 export function encodeFrame(frame: Frame): Uint8Array {
   const writer = new PbfWriter();
-  writer.writeVarintField(VERSION_TAG, 0);
-  writer.writeVarintField(PAYLOAD_TYPE_TAG, 0);
-  textFields.forEach((field, tag) => writer.writeStringField(tag, frame[field]));
+  writer.writeVarintField(tags.version, 0);
+  writer.writeStringField(tags.source, frame.source);
+  writer.writeStringField(tags.destination, frame.destination);
+  writer.writeStringField(tags.namespace, frame.namespace);
+  writer.writeVarintField(tags.payloadType, 0);
+  writer.writeStringField(tags.payload, frame.payload);
   const body = writer.finish();
   if (body.length > MAX_FRAME_BYTES) throw new CastError('refused', 'A Cast message may hold at most 64 KiB');
   const bytes = Buffer.alloc(LENGTH_BYTES + body.length);
@@ -35,16 +33,17 @@ export function encodeFrame(frame: Frame): Uint8Array {
 }
 
 function readField(tag: number, frame: Frame, reader: PbfReader) {
-  const field = textFields.get(tag);
+  const field = textFields.find((name) => tags[name] === tag);
   if (field) frame[field] = reader.readString();
 }
 
 function decodeFrame(body: Uint8Array): Frame {
-  try {
-    return new PbfReader(body).readFields(readField, { source: '', destination: '', namespace: '', payload: '' });
-  } catch {
-    throw new CastError('badReply', 'The TV sent a malformed frame');
-  }
+  const reader = new PbfReader(body);
+  const [, frame] = attempt(() =>
+    reader.readFields(readField, { source: '', destination: '', namespace: '', payload: '' }),
+  );
+  if (!frame || reader.pos !== body.length) throw new CastError('badReply', 'The TV sent a malformed frame');
+  return frame;
 }
 
 /** Takes reads however they split or join frames. An oversized frame is refused by its length, before its body. */

@@ -15,7 +15,7 @@ export interface Item extends Omit<TvStatus, 'volume' | 'muted' | 'can'> {
   isLive: boolean;
   startSec: number;
   supportedCommands: number | null;
-  /** While loading: where the TV last claimed to be playing. */
+  /** While loading: where the TV claims to be playing, if it does. */
   claimedSec: number | null;
   /** When `positionSec` was last heard, in epoch milliseconds. */
   heardAt: number;
@@ -68,6 +68,7 @@ function merge(item: Item, entry: MediaEntry, now: number): Item {
   return {
     ...item,
     isLive,
+    startSec: isLive ? 0 : item.startSec,
     url: item.url ?? urlIn(entry),
     mediaSessionId: entry.mediaSessionId ?? item.mediaSessionId,
     isPhoto: item.isPhoto || isPhotoType(contentType),
@@ -79,9 +80,13 @@ function merge(item: Item, entry: MediaEntry, now: number): Item {
 
 function afterPlaying(item: Item, positionSec: number | undefined): Item {
   if (item.state !== 'loading' || !item.loadedHere || positionSec === undefined) return { ...item, state: 'playing' };
-  const hasMoved = item.claimedSec !== null && positionSec > item.claimedSec;
-  const hasArrived = item.missedStart || positionSec >= item.startSec;
-  return { ...item, claimedSec: positionSec, state: hasMoved && hasArrived ? 'playing' : 'loading' };
+  const { claimedSec, startSec, missedStart } = item;
+  const hasMoved = claimedSec !== null && positionSec > claimedSec;
+  // The jump that a seek makes is not movement.
+  const hasArrived = positionSec >= startSec && !isShortOfStart(item);
+  if (hasMoved && (hasArrived || missedStart))
+    return { ...item, state: 'playing', missedStart: positionSec < startSec };
+  return { ...item, claimedSec: positionSec };
 }
 
 /** Some receivers pass through PAUSED on their way to playing. */
@@ -117,14 +122,25 @@ export function afterEntry(before: Item, entry: MediaEntry, now: number): Item {
   if (item.isPhoto && showsPhoto(entry)) return { ...item, state: 'playing' };
   if (entry.playerState === 'PLAYING') return afterPlaying(item, entry.currentTime);
   if (entry.playerState === 'PAUSED') return afterPaused(item);
-  return entry.playerState === 'IDLE' ? afterIdle(item, entry) : item;
+  return entry.playerState === 'IDLE' ? afterIdle(item, entry) : { ...item, claimedSec: null };
 }
 
-/** A receiver gives its idle reason only once. A sender that was away then has to work it out from the clock. */
-export function afterVanishing(item: Item, now: number, what: 'media' | 'app'): Item {
-  if (item.state === 'stopped') return item;
-  if (item.state === 'loading') return stopped(item, 'failed');
-  if (item.state === 'paused' || item.isPhoto) return stopped(item, what === 'app' ? 'receiverQuit' : 'stopped');
+/**
+ * A receiver gives its idle reason only once, so a sender that was away has to go by the clock. That is safe while
+ * the app is still open, which it is for only a few minutes after an end.
+ */
+export function afterMediaVanished(item: Item, now: number): Item {
+  if (item.state === 'stopped' || item.state === 'loading' || item.isPhoto) return item;
   const reachedSec = (item.positionSec ?? -Infinity) + (now - item.heardAt) / 1000;
-  return reachedSec >= (item.durationSec ?? Infinity) - NEAR_END_SEC ? finished(item) : stopped(item, 'stopped');
+  const ranOut = item.state === 'playing' && reachedSec >= (item.durationSec ?? Infinity) - NEAR_END_SEC;
+  return ranOut ? finished(item) : stopped(item, 'stopped');
+}
+
+export function afterAppClosed(item: Item, by: 'us' | 'anotherApp' | 'unknown'): Item {
+  // The next app may be listed only a moment after ours has gone.
+  if (by === 'anotherApp' && (!item.stopReason || item.stopReason === 'receiverQuit')) return stopped(item, 'replaced');
+  if (item.stopReason) return item;
+  if (by === 'us') return stopped(item, 'stopped');
+  if (item.state === 'loading') return stopped(item, 'failed');
+  return stopped(item, item.state === 'paused' || item.isPhoto ? 'receiverQuit' : 'stopped');
 }

@@ -45,7 +45,7 @@ async function sendLoad(link: TvLink, request: LoadRequest, signal: AbortSignal)
     else if (reply) assertAccepted(reply);
     link.state.endLoad(reply?.mediaEntries);
   } catch (error) {
-    if (signal.aborted || castErrorCode(error) !== 'unreachable') throw error;
+    if (signal.aborted || !['unreachable', 'timeout'].includes(castErrorCode(error))) throw error;
     // Only the answer may have been lost. Sending it again would rewind a film that has been playing since.
     link.state.endLoad();
   }

@@ -1,7 +1,16 @@
 import { clamp, isEqual } from 'es-toolkit';
 import type { TvStatus } from '../../ports/castDriver';
 import type { CastErrorCode } from '../../shared/castError';
-import { afterEntry, afterVanishing, stopped, unknownItem, unwrapLoading, urlIn, type Item } from './item';
+import {
+  afterAppClosed,
+  afterEntry,
+  afterMediaVanished,
+  stopped,
+  unknownItem,
+  unwrapLoading,
+  urlIn,
+  type Item,
+} from './item';
 import type { MediaEntry, ReceiverStatus } from './messages';
 import { mediaCommandBits } from './protocol';
 
@@ -39,11 +48,14 @@ export function createTvState(onChange: (status: TvStatus) => void) {
   let loadStage: 'unsent' | 'unanswered' | null = null;
   let latestSessionId: number | undefined;
   let sessionIdBeforeLoad: number | undefined;
+  /** The code of an error may come before or after the status that reports it. */
+  let lastErrorCode: CastErrorCode | null = null;
+  let isTakenOver = false;
   let status = toStatus(item, volume, false);
 
   function set(next: Item) {
     const before = status;
-    item = next;
+    item = next.errorCode === 'playbackFailed' && lastErrorCode ? { ...next, errorCode: lastErrorCode } : next;
     status = toStatus(item, volume, underWay.seeks > 0);
     if (!isEqual(before, status)) onChange(status);
   }
@@ -69,8 +81,10 @@ export function createTvState(onChange: (status: TvStatus) => void) {
     if (loadStage === 'unsent') return;
     if (item.state === 'stopped') {
       if (isActive && !item.loadedHere) set(afterEntry(unknownItem, entry, Date.now()));
+      else if (isActive && item.stopReason !== 'failed') isTakenOver = true;
     } else if (isAboutItem(entry)) {
       if (isActive || !loadStage) set(afterEntry(item, entry, Date.now()));
+      if (item.state === 'playing') loadStage = null;
     } else if (isActive && !loadStage) {
       set(stopped(item, 'replaced'));
     }
@@ -79,10 +93,14 @@ export function createTvState(onChange: (status: TvStatus) => void) {
   return {
     status: () => status,
     item: () => item,
+    /** What is on the screen now is someone else's. */
+    isTakenOver: () => isTakenOver || item.stopReason === 'replaced',
     update: (change: (item: Item) => Item) => set(change(item)),
 
     beginLoad(requested: Item) {
       loadStage = 'unsent';
+      lastErrorCode = null;
+      isTakenOver = false;
       set(requested);
     },
     loadSent() {
@@ -102,20 +120,15 @@ export function createTvState(onChange: (status: TvStatus) => void) {
     hearMedia(entries: MediaEntry[]) {
       entries.map(unwrapLoading).forEach(hearEntry);
     },
-    hearNoMedia() {
-      if (item.state !== 'loading' && !item.isPhoto) set(afterVanishing(item, Date.now(), 'media'));
-    },
-    /** The code of an error may come before or after the status that reports it. */
+    hearNoMedia: () => set(afterMediaVanished(item, Date.now())),
     hearError(code: CastErrorCode) {
-      if (!loadStage && (item.state !== 'stopped' || item.errorCode === 'playbackFailed'))
-        set(stopped(item, 'failed', code));
+      lastErrorCode = code;
+      set(item);
     },
     hearAppGone(isReplaced: boolean) {
       latestSessionId = undefined;
       if (loadStage === 'unsent') return;
-      if (underWay.stops > 0 && !isReplaced) return set(item.stopReason ? item : stopped(item, 'stopped'));
-      const wasWaiting = item.state !== 'stopped' || item.stopReason === 'receiverQuit';
-      set(isReplaced && wasWaiting ? stopped(item, 'replaced') : afterVanishing(item, Date.now(), 'app'));
+      set(afterAppClosed(item, underWay.stops > 0 ? 'us' : isReplaced ? 'anotherApp' : 'unknown'));
     },
     hearVolume({ level = volume.level, muted = volume.muted, controlType = volume.controlType }: Volume = {}) {
       volume = { level, muted, controlType };
