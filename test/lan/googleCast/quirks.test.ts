@@ -69,6 +69,26 @@ const rows = [
     },
   ],
   [
+    'plays without ever answering the load',
+    { leavesLoadUnanswered: true },
+    async ({ load, driver, hears }) => {
+      await load();
+      await eventually(async () => expect(await driver.getPosition()).toMatchObject({ state: 'playing' }));
+      await driver.seek(600);
+      await hears({ stopReason: 'finished' });
+    },
+  ],
+  [
+    'has a player that hangs',
+    { hungApp: true },
+    async ({ load, driver, tv }) => {
+      await load();
+      await eventually(() => expect(tv.isMediaAppOpen()).toBe(true));
+      await driver.stop();
+      await eventually(() => expect(tv.isMediaAppOpen()).toBe(false));
+    },
+  ],
+  [
     'stays on its logo',
     { loadsForever: true },
     async ({ load, driver, player }) => {
@@ -171,10 +191,10 @@ const rows = [
   ],
   [
     'hangs up on a sender that ignores its pings',
-    { pingsEveryMs: 700 },
+    { pingsEveryMs: 60 },
     async ({ cast, player, sent, tv }) => {
       await cast();
-      await eventually(() => expect(player.snapshot().positionSec).toBeGreaterThan(1.6));
+      await eventually(() => expect(player.snapshot().positionSec).toBeGreaterThan(0.6));
       expect(tv.senderCount()).toBe(1);
       expect(sent('GET_DEVICE_INFO')).toHaveLength(1);
     },
