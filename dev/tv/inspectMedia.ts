@@ -1,5 +1,6 @@
-import { memoize, range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { Parser } from 'm3u8-parser';
+import { mediaInfoFactory, type MediaInfo as FileParser } from 'mediainfo.js';
 import { download, LoadError, type Download, type DownloadOptions } from './download';
 
 export interface MediaInfo {
@@ -20,6 +21,7 @@ const blockBytes = 1024 * 1024;
 const maxBlocks = 24;
 const tsSyncByte = 0x47;
 const photoSignature = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s;
+const idleParsers: FileParser[] = [];
 
 const openingOf = ({ bytes }: Download) => bytes.toString('latin1', 0, 16);
 const isPlaylist = (part: Download) => openingOf(part).includes('#EXTM3U');
@@ -50,38 +52,39 @@ async function inspectHls(first: Download, options: DownloadOptions): Promise<Co
   };
 }
 
-/** As much of a Blob as the parser reads. Only the blocks that it touches are fetched. */
-function remoteBlob(first: Download, options: DownloadOptions): Blob {
-  const size = first.totalBytes ?? first.bytes.length;
-  const block = memoize(async (index: number): Promise<Buffer> => {
-    if (index === 0) return first.bytes;
-    if ((first.acceptsRanges ? block.cache.size : index) >= maxBlocks) throw new LoadError('notMedia');
-    return (await download(first.url, index * blockBytes, blockBytes, options)).bytes;
-  });
-  async function read(start: number, end: number) {
-    const indexes = range(Math.floor(start / blockBytes), Math.ceil(end / blockBytes));
-    const parts = indexes.map(async (index) =>
-      (await block(index)).subarray(Math.max(0, start - index * blockBytes), end - index * blockBytes),
-    );
-    return new Uint8Array(Buffer.concat(await Promise.all(parts))).buffer;
+/** Fetches only the blocks that the parser asks for, and gives up on the rest after a few. */
+async function readTracks(first: Download, options: DownloadOptions) {
+  let blocksRead = 0;
+  async function read(length: number, start: number) {
+    if (start < first.bytes.length) return first.bytes.subarray(start, start + length);
+    const cost = first.acceptsRanges ? ++blocksRead : start / blockBytes;
+    if (length === 0 || cost > maxBlocks) return new Uint8Array();
+    return (await download(first.url, start, length, options)).bytes;
   }
-  return { size, type: '', slice: (start = 0, end = size) => ({ arrayBuffer: () => read(start, end) }) } as Blob;
+  const parser = idleParsers.pop() ?? (await mediaInfoFactory({ chunkSize: blockBytes }));
+  const { media } = await parser.analyzeData(first.totalBytes ?? first.bytes.length, read);
+  idleParsers.push(parser);
+  return media?.track ?? [];
 }
 
 async function inspectFile(first: Download, options: DownloadOptions): Promise<Contents> {
   if (photoSignature.test(openingOf(first))) return { kind: 'photo', durationSec: null, isLive: false, hls: null };
+  const tracks = await readTracks(first, options);
+  const video = tracks.find((track) => track['@type'] === 'Video');
+  const main = video ?? tracks.find((track) => track['@type'] === 'Audio');
+  if (!main) throw new LoadError('notMedia');
   const isLive = first.totalBytes === null && first.bytes.length === blockBytes;
-  const mayScanWhole = (first.totalBytes ?? 0) < (maxBlocks - 1) * blockBytes;
+  const statedSec = main.Duration ?? tracks.find((track) => track['@type'] === 'General')?.Duration;
+  const durationSec = isLive ? null : (statedSec ?? (main.Format === 'AAC' ? await measureAdts(first) : null));
+  return { kind: video ? 'video' : 'audio', durationSec, isLive, hls: null };
+}
+
+/** Raw AAC states no duration, so the frames of the first block are counted. */
+async function measureAdts({ bytes, totalBytes }: Download): Promise<number | null> {
   // A static import would be compiled to require(), under which this ES module finds none of its parsers.
-  const { parseBlob } = await import('music-metadata');
-  try {
-    const { format } = await parseBlob(remoteBlob(first, options), { duration: mayScanWhole, skipCovers: true });
-    if (!format.hasVideo && !format.hasAudio) throw new LoadError('notMedia');
-    const durationSec = (!isLive && format.duration) || null;
-    return { kind: format.hasVideo ? 'video' : 'audio', durationSec, isLive, hls: null };
-  } catch (error) {
-    throw error instanceof LoadError ? error : new LoadError('notMedia');
-  }
+  const { parseBuffer } = await import('music-metadata');
+  const { duration } = (await parseBuffer(bytes, undefined, { duration: true })).format;
+  return duration ? (duration * (totalBytes ?? bytes.length)) / bytes.length : null;
 }
 
 /** Judges a link by its bytes, not by its name or Content-Type. Rejects with a `LoadError`. */
