@@ -16,18 +16,18 @@ const SPELLINGS = [
   ['audio/wav', 'audio/x-wav', 'audio/wave'],
 ];
 
-/** The MIME types in a GetProtocolInfo `Sink`. A renderer that claims everything has said nothing, so that is []. */
+/** The MIME types in a GetProtocolInfo `Sink`. For a renderer that claims everything, just `*`. */
 export function parseFormats(sink = ''): string[] {
   const types = sink
     .split(',')
     .map((entry) => entry.trim().split(/[:;]/))
     .flatMap(([protocol, , type]) => (protocol === 'http-get' && type ? [type] : []));
-  if (types.includes('*') || types.includes('*/*')) return [];
+  if (types.includes('*') || types.includes('*/*')) return ['*'];
   return uniq(types.filter((type) => MEDIA_TYPE.test(type))).slice(0, MAX_FORMATS);
 }
 
 export const hasNoPicture = (formats: string[]) =>
-  formats.length > 0 && !formats.some((type) => /^video\//i.test(type));
+  formats.length > 0 && !formats.some((type) => /^(video\/|\*)/i.test(type));
 
 /** TVs refuse a format that they play if it goes by another name than theirs. */
 export function spellForTv(mime: string, formats: string[]): string {

@@ -96,10 +96,10 @@ export function createTransport(renderer: Renderer, timings: Timings, onChange: 
     async stop() {
       // What plays now is somebody else's.
       if (playback.status.stopReason === 'replaced') return;
-      const markStopped = () => (playback = ended(playback, 'stopped'));
-      if (loading?.isUnderWay()) markStopped();
       loading?.abandon();
-      await send(renderer.stop, 'stopped', markStopped);
+      await send(renderer.stop, 'stopped', () => {
+        if (playback.status.state !== 'stopped') playback = ended(playback, 'stopped');
+      });
     },
 
     async refresh(signal: AbortSignal) {
