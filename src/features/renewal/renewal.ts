@@ -1,0 +1,126 @@
+import { t } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Emits, Unsubscribe } from '../../ports/events';
+import { createEmitter } from '../../shared/emitter';
+import type { Timings } from '../../shared/timings';
+import type { Browser } from '../browser/browser';
+import type { Visit } from '../browser/visit';
+import { isDirectMediaLink, type FoundVideo } from '../detection/pageDetection';
+import type { WebHistoryEntry } from '../history/entry';
+import type { WatchHistory } from '../history/history';
+import type { Notices } from '../notices/notices';
+import { castableVideo } from '../queue/item';
+import type { CastSession } from '../session/session';
+import { carryOnPoint } from '../session/state';
+import { freshVideo, phaseOf, type RenewalPhase } from './verdict';
+
+export interface RenewalAttempt {
+  entry: WebHistoryEntry;
+  /** Where the failed cast was to start: the saved position, or 0 after "Start over". */
+  startSec: number;
+  phase: RenewalPhase;
+}
+
+interface RenewalEvents {
+  started: [];
+  /** The fresh link is on its way to the TV. */
+  renewed: [];
+}
+
+/** Gets a fresh link for a cast that failed on a dead one. It casts that entry's video or the viewer's pick, once. */
+export interface Renewal extends Emits<RenewalEvents> {
+  store: StoreApi<{ attempt: RenewalAttempt | null }>;
+  start(entry: WebHistoryEntry): void;
+  resumeWith(video: FoundVideo): void;
+  /** Gives up on the cast. The entry and its position stay. */
+  cancel(): void;
+}
+
+interface Needs {
+  browser: Browser;
+  history: WatchHistory;
+  notices: Notices;
+  session: Pick<CastSession, 'store' | 'cast' | 'dismissFailure'>;
+  timings: Timings;
+}
+
+/** Pressing play may add to a page's query or hash. */
+function isStillOn(pageUrl: string, url: string): boolean {
+  const page = pageUrl.replace(/#.*/, '');
+  return url.startsWith(page) && /^([?&#]|$)/.test(url.slice(page.length));
+}
+
+export function createRenewal({ browser, history, notices, session, timings }: Needs): Renewal {
+  const store = createStore<{ attempt: RenewalAttempt | null }>(() => ({ attempt: null }));
+  const events = createEmitter<RenewalEvents>();
+  let watching: Unsubscribe[] = [];
+
+  function end() {
+    watching.forEach((stop) => stop());
+    watching = [];
+    store.setState({ attempt: null });
+  }
+
+  function resumeWith(video: FoundVideo) {
+    const { attempt } = store.getState();
+    if (!attempt) return;
+    end();
+    const foundWith = browser.store.getState().visit.findings.getState().videos;
+    session.cast({ media: castableVideo(video, attempt.entry.id), startSec: attempt.startSec, foundWith });
+    events.emit('renewed');
+  }
+
+  function watch(visit: Visit, entry: WebHistoryEntry): Unsubscribe[] {
+    let hasWaited = false;
+    let landedOn = entry.pageUrl;
+
+    function review() {
+      const { attempt } = store.getState();
+      if (!attempt) return;
+      const page = visit.store.getState();
+      if (attempt.phase === 'looking' && !hasWaited) landedOn = page.url;
+      if (!isStillOn(landedOn, page.url) && !isStillOn(entry.pageUrl, page.url)) return end();
+
+      const evidence = { entry, entries: history.all(), page, findings: visit.findings.getState(), hasWaited };
+      const [video, phase] = [freshVideo(evidence), phaseOf(evidence)];
+      if (video) resumeWith(video);
+      else if (phase !== attempt.phase) store.setState({ attempt: { ...attempt, phase } });
+    }
+
+    const patience = setTimeout(() => {
+      hasWaited = true;
+      review();
+    }, timings.renewalMs);
+
+    return [
+      () => clearTimeout(patience),
+      visit.store.subscribe(review),
+      visit.findings.subscribe(review),
+      // Each of these means that the viewer has moved on.
+      browser.store.subscribe((state) => state.visit !== visit && end()),
+      session.store.subscribe(({ failure }) => !failure && end()),
+      history.subscribe(() => !history.get(entry.id) && end()),
+    ];
+  }
+
+  return {
+    store,
+    resumeWith,
+    on: events.on,
+
+    start(entry) {
+      const { cast } = session.store.getState();
+      if (!cast) return;
+      if (isDirectMediaLink(entry.pageUrl)) return notices.show({ message: t('browser.renewal.noPage') });
+      end();
+      store.setState({ attempt: { entry, startSec: carryOnPoint(cast), phase: 'looking' } });
+      watching = watch(browser.openAfresh(entry.pageUrl), entry);
+      events.emit('started');
+    },
+
+    cancel() {
+      end();
+      session.dismissFailure();
+    },
+  };
+}
