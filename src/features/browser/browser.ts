@@ -14,6 +14,8 @@ export interface BrowserState {
   /** Where other visits ended. Back and forward go on to these once the page view's own list runs out. */
   behind: string[];
   ahead: string[];
+  /** What is in the address bar while the viewer types in it. */
+  draft: string | null;
   isSheetOpen: boolean;
 }
 
@@ -21,16 +23,22 @@ export interface Browser {
   store: StoreApi<BrowserState>;
   recentSites: RecentSites;
   open(url: string): void;
+  /** Opens the page unless it is showing already. */
+  show(url: string): void;
   /** In a new page view, so that nothing found earlier is taken for this page's. */
   openAfresh(url: string): Visit;
   showStartPage(): void;
-  goBack(): void;
+  /** Leaves the sheet, the address bar or the page. False when there is nothing to go back to. */
+  goBack(): boolean;
   goForward(): void;
   reload(): void;
   allow(request: BlockedRequest): void;
+  setDraft(draft: string | null): void;
   setSheetOpen(isOpen: boolean): void;
   /** The TV has taken over this video, so its page falls silent. */
   handOver(video: WebVideo): void;
+  /** Forgets recent sites and earlier visits. The open page stays. */
+  forgetPast(): Promise<void>;
 }
 
 type Needs = Pick<Platform, 'fetch' | 'system'> & { notices: Notices; recentSites: RecentSites };
@@ -48,6 +56,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
     visitKey: 0,
     behind: [],
     ahead: [],
+    draft: null,
     isSheetOpen: false,
   }));
   const now = () => ({ ...store.getState(), page: store.getState().visit.store.getState() });
@@ -55,7 +64,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
   function replaceVisit(url: string, trail?: Pick<BrowserState, 'behind' | 'ahead'>): Visit {
     const visit = begin(url);
     now().visit.end();
-    store.setState({ visit, visitKey: now().visitKey + 1, isSheetOpen: false, ...trail });
+    store.setState({ visit, visitKey: now().visitKey + 1, draft: null, isSheetOpen: false, ...trail });
     return visit;
   }
 
@@ -69,7 +78,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
     const isVideo = isDirectMediaLink(url);
     if (isVideo || visit.kind !== 'page' || page.problem === 'crashed') openAfresh(url);
     else visit.open(url);
-    store.setState({ ahead: [], isSheetOpen: isVideo });
+    store.setState({ ahead: [], draft: null, isSheetOpen: isVideo });
   }
 
   return {
@@ -78,13 +87,23 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
     open,
     openAfresh,
     setSheetOpen,
+    setDraft: (draft) => store.setState({ draft }),
     showStartPage: () => void openAfresh(START_PAGE),
 
+    show(url) {
+      const { page } = now();
+      if (page.url !== url || page.problem) open(url);
+      else store.setState({ draft: null });
+    },
+
     goBack() {
-      const { visit, page, behind, ahead } = now();
+      const { visit, page, behind, ahead, draft, isSheetOpen } = now();
       const earlier = behind.at(-1);
-      if (page.canGoBack) visit.goBack();
-      else if (earlier !== undefined) replaceVisit(earlier, { behind: behind.slice(0, -1), ahead: [page.url, ...ahead] });
+      if (draft !== null || isSheetOpen) store.setState({ draft: null, isSheetOpen: false });
+      else if (page.canGoBack) visit.goBack();
+      else if (earlier === undefined) return false;
+      else replaceVisit(earlier, { behind: behind.slice(0, -1), ahead: [page.url, ...ahead] });
+      return true;
     },
 
     goForward() {
@@ -103,7 +122,8 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
     allow({ kind, url }) {
       const { visit } = now();
       visit.dismiss('blocked');
-      if (kind === 'otherApp') system.openInOtherApp(url).catch(() => notices.show({ message: t('browser.blocked.noApp') }));
+      if (kind === 'otherApp')
+        system.openInOtherApp(url).catch(() => notices.show({ message: t('browser.blocked.noApp') }));
       else if (isDirectMediaLink(url)) visit.addVideoLink(url);
       else open(url);
     },
@@ -112,6 +132,11 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
       const { visit, page } = now();
       const listsIt = visit.findings.getState().videos.some((video) => video.mediaUrl === mediaUrl);
       if (listsIt || page.url === pageUrl) visit.pausePlayers();
+    },
+
+    forgetPast() {
+      store.setState({ behind: now().visit.kind === 'start' ? [] : [START_PAGE], ahead: [] });
+      return recentSites.clear();
     },
   };
 }

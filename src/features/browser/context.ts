@@ -2,7 +2,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createServiceContext } from '../../shared/serviceContext';
 import type { Findings } from '../detection/pageDetection';
+import { useRecords } from '../storage/hooks';
 import type { Browser, BrowserState } from './browser';
+import { newestSitesFirst, type RecentSite } from './recentSites';
 import type { PageState, Visit } from './visit';
 
 export const [BrowserContext, useBrowser] = createServiceContext<Browser>('Browser');
@@ -18,3 +20,5 @@ export function usePage<Selected>(select: (page: PageState) => Selected): Select
 }
 
 export const useFindings = (): Findings => useStore(useVisit().findings);
+
+export const useRecentSites = (): RecentSite[] => newestSitesFirst(useRecords(useBrowser().recentSites));

@@ -71,17 +71,17 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     if (ruling === 'popUp' || ruling === 'otherApp') store.setState({ blocked: { kind: ruling, url } });
     if (ruling !== 'video') return;
     // A redirect may end in a video with no tap on it, but a page must not raise the sheet again and again.
-    if (!pageOfferedVideo || detection.wasTapped(url)) addVideoLink(url);
+    if (!pageOfferedVideo) addVideoLink(url);
     pageOfferedVideo = true;
     store.setState({ loading: false });
   }
 
   function onNavigation(navigation: PageNavigation) {
     const { url, loading, canGoBack, canGoForward } = navigation;
-    if (!isWebUrl(url)) return store.setState({ canGoBack, canGoForward });
     const before = store.getState();
-    // When a load fails, some page views fall back to the last page's address without leaving the failed one.
-    if (before.problem && url !== before.url && !loading) return;
+    // After a failed load, a page view may name its own error page or the page before. The failed address stays.
+    const isAftermath = before.problem !== null && url !== before.url && !loading;
+    if (isAftermath || !isWebUrl(url)) return store.setState({ canGoBack, canGoForward });
     if (url !== before.url) pageOfferedVideo = false;
     detection.navigated(url);
     store.setState({ ...navigation, ...(url !== before.url && { problem: null, blocked: null }) });
@@ -140,7 +140,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
         return ruling === 'load';
       },
       onOpenWindow(url) {
-        const ruling = ruleOnNewWindow(url, detection.wasTapped(url));
+        const ruling = ruleOnNewWindow(url, false);
         if (ruling === 'load') view.current?.open(url);
         else obey(ruling, url);
       },

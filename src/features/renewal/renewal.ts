@@ -9,19 +9,19 @@ import { isDirectMediaLink, type FoundVideo } from '../detection/pageDetection';
 import type { WebHistoryEntry } from '../history/entry';
 import type { WatchHistory } from '../history/history';
 import type { Notices } from '../notices/notices';
-import { castableVideo } from '../queue/item';
+import type { ExpiredLink } from '../session/nextSteps';
 import type { CastSession } from '../session/session';
 import { carryOnPoint } from '../session/state';
 import { freshVideo, phaseOf, type RenewalPhase } from './verdict';
 
-export interface RenewalAttempt {
-  entry: WebHistoryEntry;
+export interface RenewalAttempt extends ExpiredLink {
   /** Where the failed cast was to start: the saved position, or 0 after "Start over". */
   startSec: number;
   phase: RenewalPhase;
 }
 
 interface RenewalEvents {
+  /** The Browser is opening the entry's page. */
   started: [];
   /** The fresh link is on its way to the TV. */
   renewed: [];
@@ -30,7 +30,7 @@ interface RenewalEvents {
 /** Gets a fresh link for a cast that failed on a dead one. It casts that entry's video or the viewer's pick, once. */
 export interface Renewal extends Emits<RenewalEvents> {
   store: StoreApi<{ attempt: RenewalAttempt | null }>;
-  start(entry: WebHistoryEntry): void;
+  start(link: ExpiredLink): void;
   resumeWith(video: FoundVideo): void;
   /** Gives up on the cast. The entry and its position stay. */
   cancel(): void;
@@ -40,7 +40,7 @@ interface Needs {
   browser: Browser;
   history: WatchHistory;
   notices: Notices;
-  session: Pick<CastSession, 'store' | 'cast' | 'dismissFailure'>;
+  session: Pick<CastSession, 'store' | 'dismissFailure'>;
   timings: Timings;
 }
 
@@ -65,8 +65,8 @@ export function createRenewal({ browser, history, notices, session, timings }: N
     const { attempt } = store.getState();
     if (!attempt) return;
     end();
-    const foundWith = browser.store.getState().visit.findings.getState().videos;
-    session.cast({ media: castableVideo(video, attempt.entry.id), startSec: attempt.startSec, foundWith });
+    browser.setSheetOpen(false);
+    attempt.resumeWith(video, browser.store.getState().visit.findings.getState().videos);
     events.emit('renewed');
   }
 
@@ -108,12 +108,13 @@ export function createRenewal({ browser, history, notices, session, timings }: N
     resumeWith,
     on: events.on,
 
-    start(entry) {
+    start(link) {
+      const { entry } = link;
       const { cast } = session.store.getState();
       if (!cast) return;
       if (isDirectMediaLink(entry.pageUrl)) return notices.show({ message: t('browser.renewal.noPage') });
       end();
-      store.setState({ attempt: { entry, startSec: carryOnPoint(cast), phase: 'looking' } });
+      store.setState({ attempt: { ...link, startSec: carryOnPoint(cast), phase: 'looking' } });
       watching = watch(browser.openAfresh(entry.pageUrl), entry);
       events.emit('started');
     },

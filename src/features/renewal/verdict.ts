@@ -7,14 +7,7 @@ import { findEntryFor } from '../history/sameVideo';
 const LENGTH_TOLERANCE = 0.1;
 
 export type RenewalPhase =
-  | 'looking'
-  | 'needsPlay'
-  | 'unsure'
-  | 'nothingSeen'
-  | 'uncastable'
-  | 'videoGone'
-  | 'pageGone'
-  | 'pageFailed';
+  'looking' | 'needsPlay' | 'unsure' | 'nothingSeen' | 'uncastable' | 'videoGone' | 'pageGone' | 'pageFailed';
 
 interface Evidence {
   entry: WebHistoryEntry;

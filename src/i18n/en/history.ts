@@ -1,1 +1,31 @@
-export const history = { title: 'History' } as const;
+export const history = {
+  title: 'History',
+  continueWatching: 'Continue watching',
+  showAll: 'Show all of History',
+  search: 'Search history',
+  watched: 'Watched',
+  stoppedAt: 'Stopped at {{time}}',
+  cast: 'Cast',
+  resumeAt: 'Resume at {{time}}',
+  startOver: 'Start over',
+  addToQueue: 'Add to queue',
+  openPage: 'Open page',
+  clearAll: 'Clear all',
+  deleted: 'Deleted from History',
+  undo: 'Undo',
+  clearQuestion: {
+    title: 'Clear all history?',
+    message_one: 'Sofabeam will forget 1 video, your place in it and your recent sites.',
+    message_other: 'Sofabeam will forget {{count}} videos, your place in each and your recent sites.',
+  },
+  empty: {
+    title: 'Nothing watched yet',
+    message: 'Web videos that you cast are kept here with your place, so one tap carries on.',
+    action: 'Find a video',
+  },
+  noMatch: {
+    title: 'No matches',
+    message: 'Nothing in History has “{{query}}” in its title or address.',
+    action: 'Show everything',
+  },
+} as const;

@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
+import { Banner, GroupHeading, Sheet } from '../../components/kit';
+import { useBrowser, useBrowserState, useFindings } from '../../features/browser/context';
+import type { FoundVideo } from '../../features/detection/pageDetection';
+import { useNotices } from '../../features/notices/context';
+import type { CastRequest } from '../../features/session/lineup';
+import { useCast } from '../../features/session/useCast';
+import { FoundVideoItem } from './FoundVideoItem';
+
+export function VideosFoundSheet() {
+  const { t } = useTranslation();
+  const browser = useBrowser();
+  const notices = useNotices();
+  const cast = useCast();
+  const isFocused = useIsFocused();
+  const isOpen = useBrowserState(({ isSheetOpen }) => isSheetOpen);
+  const { videos, uncastable } = useFindings();
+  const [secondary, main] = partition(videos, ({ isSecondary }) => isSecondary);
+  const close = () => browser.setSheetOpen(false);
+
+  function closeAndCast(request: CastRequest) {
+    close();
+    notices.watch(cast(request));
+  }
+
+  const itemOf = (video: FoundVideo) => (
+    <FoundVideoItem key={video.mediaUrl} video={video} foundWith={videos} onCast={closeAndCast} />
+  );
+
+  return (
+    <Sheet isOpen={isOpen && isFocused} title={t('browser.found.title', { count: videos.length })} onClose={close}>
+      {videos.length > 0 && <NoWifiBanner />}
+      {main.map(itemOf)}
+      {uncastable && (
+        <Banner
+          icon="lock-closed-outline"
+          title={t('browser.uncastable.title')}
+          message={t(main.length > 0 ? `browser.uncastable.oneMore.${uncastable}` : `browser.uncastable.${uncastable}`)}
+        />
+      )}
+      {main.length === 0 && !uncastable && (
+        <Banner
+          icon="play-circle-outline"
+          title={t('browser.found.pressPlay')}
+          message={t('browser.found.pressPlayWhy')}
+        />
+      )}
+      {secondary.length > 0 && (
+        <View>
+          <GroupHeading title={t('browser.found.secondary')} />
+          {secondary.map(itemOf)}
+        </View>
+      )}
+    </Sheet>
+  );
+}
