@@ -1,7 +1,10 @@
-/** The start of a body: at most `maxBytes`. The rest is never downloaded. */
-export async function readBounded(response: Response, maxBytes: number): Promise<Uint8Array> {
+/** The start of a body: at most `maxBytes`. The rest is never downloaded. `enough` ends the wait for more. */
+export async function readBounded(response: Response, maxBytes: number, enough?: AbortSignal): Promise<Uint8Array> {
   const reader = response.body?.getReader();
   if (!reader) return new Uint8Array();
+  // Not awaited: cancelling a cloned body settles only once its twin has been read too.
+  const cancel = () => void reader.cancel().catch(() => undefined);
+  enough?.addEventListener('abort', cancel);
 
   const chunks: Uint8Array[] = [];
   let length = 0;
@@ -14,8 +17,8 @@ export async function readBounded(response: Response, maxBytes: number): Promise
       length += chunk.length;
     }
   } finally {
-    // Not awaited: cancelling a cloned body settles only once its twin has been read too.
-    reader.cancel().catch(() => undefined);
+    enough?.removeEventListener('abort', cancel);
+    cancel();
   }
 
   const bytes = new Uint8Array(length);

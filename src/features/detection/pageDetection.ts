@@ -1,11 +1,23 @@
-import { z } from 'zod';
+import { clamp, isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DetectorMessage } from '../../injected/detector/messages';
 import type { Fetch } from '../../ports/fetch';
-import { isDirectMediaLink } from './directLink';
-import type { Findings, FoundVideo } from './findings';
+import { isSameLink } from '../../shared/sameLink';
+import type { Findings } from './findings';
+import { mergeFrames, withReport, type Frames } from './frames';
+import { createInbox } from './inbox';
+import { keepLatest } from './keepLatest';
+import { createLinkReader } from './links/linkReader';
+import { readManifest } from './links/manifests';
+import { webUrl } from './links/urls';
+import { pageUrlFor, withVisit } from './pageAddress';
+import type { Clue } from './reading/clue';
+import { readFrame } from './reading/frameEvidence';
+import { readText, type TextReading } from './reading/mentions';
+import { listVideos } from './rows/listVideos';
 
-export { isDirectMediaLink } from './directLink';
 export type { Findings, FoundVideo } from './findings';
+export { isDirectMediaLink } from './links/urls';
 export { pausePlayersScript } from './pausePlayers';
 
 export interface PageDetection {
@@ -14,54 +26,117 @@ export interface PageDetection {
   receive(rawMessage: string): void;
   /** The page view's top URL, on every navigation event. */
   navigated(url: string): void;
-  /** A video's own address that the viewer typed or tapped. It is listed first. */
-  addDirectLink(url: string): void;
+  /** A video's own address, which is listed first. One that the viewer `typed` belongs to no page. */
+  addDirectLink(url: string, options?: { typed: boolean }): void;
+  /** Whether the viewer has just tapped a link to this URL, in any frame. */
+  wasTapped(url: string): boolean;
   dispose(): void;
 }
 
-const reportSchema = z.object({ title: z.string(), urls: z.array(z.string()), hasPlayer: z.boolean() });
-const nothing: Findings = { videos: [], uncastable: null, hasPlayer: false, settling: false };
+/** The rest after each turn of reading. A long turn earns a longer one, so no page can keep the app busy. */
+const REST_MS = 30;
+const REST_PER_BUSY_MS = 3;
+const LONGEST_REST_MS = 1_000;
+const TAP_MS = 2_000;
+const MAX_TEXTS = 200;
+const noFrames: Frames = { below: [] };
 
-export function createPageDetection(_ports: { fetch: Fetch }): PageDetection {
-  const store = createStore<Findings>(() => nothing);
-  let pageUrl = '';
+/** Keeps the list of videos for one page view. */
+export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection {
+  const store = createStore<Findings>(() => ({ videos: [], uncastable: null, hasPlayer: false, settling: false }));
+  const inbox = createInbox();
+  const links = createLinkReader(fetch, changed);
+  const texts = new Map<string, TextReading>();
+  let frames = noFrames;
+  let visited: string[] = [];
+  let direct: { url: string; typed: boolean } | undefined;
+  let tap = { url: '', at: 0 };
+  let rest: ReturnType<typeof setTimeout> | undefined;
+  let isDue = false;
+  let isDisposed = false;
 
-  function row(mediaUrl: string, title: string): FoundVideo {
-    const isHls = /\.m3u8/i.test(mediaUrl);
-    return {
-      title,
-      pageUrl: pageUrl || mediaUrl,
-      mediaUrl,
-      mediaType: isHls ? 'hls' : 'mp4',
-      mimeType: isHls ? 'application/vnd.apple.mpegurl' : 'video/mp4',
-      posterUrl: null,
-      durationSec: null,
-      isLive: false,
-      segmentFormat: null,
-      height: null,
-      isSecondary: false,
-      alsoAt: [],
+  function handle(message: DetectorMessage) {
+    if (message.kind === 'tap') tap = { url: message.url, at: Date.now() };
+    if (message.kind === 'manifest') links.learn(message.url, readManifest(message.text, message.finalUrl));
+    if (message.kind === 'text') keepLatest(texts, message.id, readText(message.excerpts, message.base), MAX_TEXTS);
+    if (message.kind !== 'report') return;
+    if (message.isTop && frames.top && message.frame !== frames.top.report.frame) leavePage();
+    frames = withReport(
+      frames,
+      readFrame(message, (id) => texts.get(id)),
+    );
+  }
+
+  function leavePage() {
+    links.leavePage();
+    direct = undefined;
+  }
+
+  function publish() {
+    const framesUrl = pageUrlFor(frames.top?.report.address, visited);
+    const pageUrl = framesUrl ?? visited[0] ?? '';
+    const evidence = mergeFrames(framesUrl === undefined ? noFrames : frames);
+    const given: Clue[] = direct ? [{ url: direct.url, via: 'direct', setting: { isTop: true } }] : [];
+    const { unread, videos, ...verdict } = listVideos(
+      { ...evidence, clues: [...given, ...evidence.clues] },
+      links.factsOf,
+      pageUrl,
+    );
+    const pageOf = (url: string) => (url === direct?.url && (direct.typed || !webUrl(pageUrl)) ? url : pageUrl);
+    const directVariants = (direct && links.factsOf(direct.url)?.variants) ?? [];
+    for (const url of unread) {
+      links.want(url, pageOf(direct && directVariants.includes(url) ? direct.url : url));
+    }
+    const findings = {
+      ...verdict,
+      videos: videos.map((video) => ({ ...video, pageUrl: pageOf(video.mediaUrl) })),
+      settling: links.isBusy(),
     };
+    if (!isEqual(findings, store.getState())) store.setState(findings);
+  }
+
+  function changed() {
+    isDue = true;
+    if (rest !== undefined || isDisposed) return;
+    const began = Date.now();
+    inbox.take().forEach(handle);
+    isDue = !inbox.isEmpty();
+    publish();
+    rest = setTimeout(
+      () => {
+        rest = undefined;
+        if (isDue) changed();
+      },
+      clamp((Date.now() - began) * REST_PER_BUSY_MS, REST_MS, LONGEST_REST_MS),
+    );
   }
 
   return {
     store,
     receive(rawMessage) {
-      try {
-        const { title, urls, hasPlayer } = reportSchema.parse(JSON.parse(rawMessage));
-        const videos = [...new Set(urls)].filter(isDirectMediaLink).map((url) => row(url, title));
-        if (!hasPlayer && videos.length === 0) return;
-        store.setState({ videos, hasPlayer, uncastable: videos.length === 0 && urls.length > 0 ? 'blob' : null });
-      } catch {
-        // Pages post their own things too.
-      }
+      if (inbox.add(rawMessage)) changed();
     },
     navigated(url) {
-      if (url === pageUrl) return;
-      pageUrl = url;
-      store.setState(nothing);
+      const next = withVisit(visited, url);
+      if (next === visited) return;
+      if (webUrl(url) !== webUrl(visited[0])) leavePage();
+      visited = next;
+      publish();
     },
-    addDirectLink: (url) => store.setState(({ videos }) => ({ videos: [row(url, new URL(url).pathname), ...videos] })),
-    dispose: () => store.setState(nothing),
+    addDirectLink(link, { typed } = { typed: false }) {
+      const url = webUrl(link);
+      if (!url) return;
+      direct = { url, typed };
+      publish();
+    },
+    wasTapped(url) {
+      inbox.take().forEach(handle);
+      return Date.now() - tap.at < TAP_MS && isSameLink(url, tap.url);
+    },
+    dispose() {
+      isDisposed = true;
+      clearTimeout(rest);
+      leavePage();
+    },
   };
 }

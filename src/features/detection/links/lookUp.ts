@@ -1,0 +1,38 @@
+import { limits } from '../../../injected/detector/messages';
+import type { Fetch } from '../../../ports/fetch';
+import { readBounded } from '../../../shared/readBounded';
+import { formatOfBytes, formatOfType, isStreamFormat, SNIFF_BYTES } from '../../../shared/videoFormats';
+import { readManifest, type LinkFacts } from './manifests';
+import { mayRequest, webUrl } from './urls';
+
+const MAX_REDIRECTS = 5;
+
+async function readReply(response: Response, finalUrl: string): Promise<LinkFacts> {
+  const contentType = response.headers.get('content-type') ?? '';
+  const isFile = contentType.startsWith('video/') && !/mpegurl|mp2t/i.test(contentType);
+  const bytes = await readBounded(response, isFile ? SNIFF_BYTES : limits.manifest);
+  const shown = formatOfBytes(bytes);
+  if (isStreamFormat(shown)) {
+    return {
+      format: shown,
+      ...readManifest(new TextDecoder().decode(bytes), finalUrl, bytes.length < limits.manifest),
+    };
+  }
+  const format = shown && shown !== 'part' ? shown : formatOfType(contentType);
+  // Without the page's cookies many links lead to one sign-in page, which does not make them one video.
+  return format ? { format, finalUrl } : { isNoVideo: /^(text\/html|image|audio)/.test(contentType) };
+}
+
+/** Requests the start of a link, as a TV would, to learn what it is. */
+export async function lookUp(fetch: Fetch, link: string, pageUrl: string, signal: AbortSignal): Promise<LinkFacts> {
+  let url = webUrl(link);
+  // Redirects are followed here, so that each step is checked.
+  for (let step = 0; url && step <= MAX_REDIRECTS && mayRequest(url, pageUrl); step++) {
+    const response = await fetch(url, { signal, redirect: 'manual' });
+    if (response.ok) return readReply(response, response.url || url);
+    await readBounded(response, 0);
+    if (response.status >= 400) return { isNoVideo: [404, 410].includes(response.status) };
+    url = webUrl(response.headers.get('location') ?? undefined, url);
+  }
+  return {};
+}
