@@ -26,7 +26,7 @@ export async function startCastingServices(platform: Platform, extras: Extras) {
     openQueue(needs),
   ]);
   const records = { wifi, preferences, savedDevices, history, queue };
-  const discovery = createDiscovery({ ...needs, wifi });
+  const discovery = createDiscovery({ ...needs, ...records });
   const session = await startSession({ ...needs, ...records });
   history.on('cleared', queue.dropPlayed);
 

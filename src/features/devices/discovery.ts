@@ -1,10 +1,11 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CastProtocol } from '../../ports/castDriver';
 import type { Unsubscribe } from '../../ports/events';
 import type { Platform } from '../../ports/platform';
 import type { Notices } from '../notices/notices';
 import type { WifiStatus } from '../wifi/wifiStatus';
+import type { SavedDevices } from './savedDevices';
 import { collectSightings, type Nearby } from './sightings';
 import type { TvAddress } from './tvAddress';
 import { groupIntoTvs, type Tv } from './tvs';
@@ -25,15 +26,31 @@ export interface Discovery {
   findAt(address: TvAddress): Promise<Tv[]>;
 }
 
-type Needs = Pick<Platform, 'drivers' | 'permissions' | 'system' | 'timings'> & { wifi: WifiStatus; notices: Notices };
+type Needs = Pick<Platform, 'drivers' | 'permissions' | 'system' | 'timings'> & {
+  wifi: WifiStatus;
+  notices: Notices;
+  savedDevices: SavedDevices;
+};
 
-export function createDiscovery({ drivers, permissions, system, timings, wifi, notices }: Needs): Discovery {
+const networkOf = (address: string | null) => address?.replace(/\.\d+$/, '');
+
+export function createDiscovery(needs: Needs): Discovery {
+  const { drivers, permissions, system, timings, wifi, notices, savedDevices } = needs;
   const store = createStore<DiscoveryState>(() => ({ phase: 'scanning', blocked: [], tvs: [], mirrorOnly: [] }));
   const sightings = collectSightings(drivers, timings.deviceExpiryMs, store.setState);
   const allDrivers = Object.values(drivers);
   let round = 0;
 
+  /** A TV that was added by address need not be typed in again. */
+  function askKnownDevices() {
+    for (const { protocol, address } of savedDevices.all()) {
+      if (networkOf(address) !== networkOf(wifi.getState().address)) continue;
+      drivers[protocol].findAt(address, null).then((devices) => devices.forEach(sightings.add), noop);
+    }
+  }
+
   async function scanOnce(): Promise<CastProtocol[]> {
+    askKnownDevices();
     const scans = await Promise.allSettled(allDrivers.map((driver) => driver.scan(timings.scanMs)));
     return (Object.keys(drivers) as CastProtocol[]).filter((_, index) => scans[index]?.status === 'rejected');
   }
