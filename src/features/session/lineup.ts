@@ -97,7 +97,7 @@ export function createLineup(core: SessionCore, playback: Playback) {
       if (!active) return;
       const isQueued = queue.store.getState().current?.id === active.item.id;
       const item = isQueued ? active.item : queue.insertAsCurrent(active.item);
-      playback.start(item, { startSec: carryOnPoint(active), ...options });
+      playback.start(item, { startSec: carryOnPoint(active), isSameCast: !active.endedBy, ...options });
     },
   };
 }

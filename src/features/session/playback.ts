@@ -17,6 +17,8 @@ export interface StartOptions {
   protocol?: CastProtocol;
   /** Looks for the TV again first. */
   reconnect?: boolean;
+  /** Goes on with the current cast, so History is not written anew. */
+  isSameCast?: boolean;
 }
 
 interface PlaybackEvents {
@@ -118,9 +120,11 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
     if (!tv) return;
     const turn = core.takeTurn();
     savePosition();
-    const entry = item.sourceType === 'web' ? core.history.noteCast(item.video, item.entryId) : null;
+    const isNewVideo = item.sourceType === 'web' && !options.isSameCast;
+    const entry = isNewVideo ? core.history.noteCast(item.video, item.entryId) : null;
+    const entryId = (options.isSameCast ? before.cast?.entryId : entry?.id) ?? null;
     const startSec = detailsOf(item).isLive ? 0 : (options.startSec ?? (entry ? resumePoint(entry) : 0));
-    core.dispatch({ type: 'castStarted', cast: { item, entryId: entry?.id ?? null, url: null, startSec } });
+    core.dispatch({ type: 'castStarted', cast: { item, entryId, url: null, startSec } });
 
     const device =
       tv.devices.find(({ protocol }) => protocol === options.protocol) ??

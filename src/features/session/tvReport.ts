@@ -43,7 +43,8 @@ function atPosition(cast: ActiveCast, { positionSec, missedStart }: TvStatus): A
 
 function underWay(session: SessionFacts, before: ActiveCast, status: TvStatus): SessionFacts {
   const cast = atPosition(before, status);
-  const justBegan = !isUnderWay(session);
+  const retryMissed = before.seekTargetSec === cast.startSec && cast.seekTargetSec === null;
+  const resumeRefused = !cast.reachedStart && (retryMissed || (status.missedStart && !isUnderWay(session)));
   const outlived = session.failure?.step === 'load' || session.failure?.step === 'follow';
   const standing = outlived ? null : session.failure;
   return {
@@ -54,7 +55,7 @@ function underWay(session: SessionFacts, before: ActiveCast, status: TvStatus): 
     slowStart: false,
     positionSec: status.positionSec ?? session.positionSec,
     durationSec: detailsOf(cast.item).isLive ? 0 : status.durationSec || session.durationSec,
-    failure: justBegan && status.missedStart && !cast.reachedStart ? { step: 'seek', code: 'resumeRefused' } : standing,
+    failure: resumeRefused ? { step: 'seek', code: 'resumeRefused' } : standing,
   };
 }
 
@@ -68,9 +69,9 @@ export function afterReport(before: SessionFacts, status: TvStatus): SessionFact
     const reason = status.stopReason ?? 'stopped';
     // Before our item has begun, a stop may still be the previous item's.
     const isOurs = isUnderWay(session) || (session.playback === 'loading' && isAbout(status, cast));
-    // After a silence nobody knows how far it got, and calling it watched would lose the position.
-    const wasUnseen = session.connection !== 'connected' && reason === 'finished';
-    return isOurs ? ended(session, cast, wasUnseen ? 'stopped' : reason) : session;
+    // A lost TV that comes back idle was switched off. The error stays, and Retry goes on with the film.
+    const wasSwitchedOff = session.connection === 'none' && reason !== 'finished';
+    return isOurs && !wasSwitchedOff ? ended(session, cast, reason) : session;
   }
   if (status.url !== null && !isAbout(status, cast))
     return isUnderWay(session) ? ended(session, cast, 'replaced') : session;
