@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Emits } from '../../ports/events';
 import type { Platform } from '../../ports/platform';
+import { createEmitter } from '../../shared/emitter';
 import { isDirectMediaLink } from '../detection/pageDetection';
 import type { WebVideo } from '../detection/webVideo';
 import type { Notices } from '../notices/notices';
@@ -19,7 +21,12 @@ export interface BrowserState {
   isSheetOpen: boolean;
 }
 
-export interface Browser {
+interface BrowserEvents {
+  /** The viewer asked for another address, or left the visit. */
+  movedOn: [];
+}
+
+export interface Browser extends Emits<BrowserEvents> {
   store: StoreApi<BrowserState>;
   recentSites: RecentSites;
   open(url: string): void;
@@ -44,6 +51,7 @@ export interface Browser {
 type Needs = Pick<Platform, 'fetch' | 'system'> & { notices: Notices; recentSites: RecentSites };
 
 export function createBrowser({ fetch, system, notices, recentSites }: Needs): Browser {
+  const events = createEmitter<BrowserEvents>();
   const setSheetOpen = (isSheetOpen: boolean) => store.setState({ isSheetOpen });
   const begin = (url: string): Visit =>
     beginVisit(url, {
@@ -63,6 +71,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
 
   function replaceVisit(url: string, trail?: Pick<BrowserState, 'behind' | 'ahead'>): Visit {
     const visit = begin(url);
+    events.emit('movedOn');
     now().visit.end();
     store.setState({ visit, visitKey: now().visitKey + 1, draft: null, isSheetOpen: false, ...trail });
     return visit;
@@ -76,6 +85,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
   function open(url: string) {
     const { visit, page } = now();
     const isVideo = isDirectMediaLink(url);
+    events.emit('movedOn');
     if (isVideo || visit.kind !== 'page' || page.problem === 'crashed') openAfresh(url);
     else visit.open(url);
     store.setState({ ahead: [], draft: null, isSheetOpen: isVideo });
@@ -87,6 +97,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
     open,
     openAfresh,
     setSheetOpen,
+    on: events.on,
     setDraft: (draft) => store.setState({ draft }),
     showStartPage: () => void openAfresh(START_PAGE),
 

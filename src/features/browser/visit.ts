@@ -71,7 +71,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     if (ruling === 'popUp' || ruling === 'otherApp') store.setState({ blocked: { kind: ruling, url } });
     if (ruling !== 'video') return;
     // A redirect may end in a video with no tap on it, but a page must not raise the sheet again and again.
-    if (!pageOfferedVideo) addVideoLink(url);
+    if (!pageOfferedVideo || detection.wasTapped(url)) addVideoLink(url);
     pageOfferedVideo = true;
     store.setState({ loading: false });
   }
@@ -82,7 +82,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     // After a failed load, a page view may name its own error page or the page before. The failed address stays.
     const isAftermath = before.problem !== null && url !== before.url && !loading;
     if (isAftermath || !isWebUrl(url)) return store.setState({ canGoBack, canGoForward });
-    if (url !== before.url) pageOfferedVideo = false;
+    if (loading && url !== before.url) pageOfferedVideo = false;
     detection.navigated(url);
     store.setState({ ...navigation, ...(url !== before.url && { problem: null, blocked: null }) });
     noteSeen();
@@ -101,7 +101,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
   }
 
   if (kind !== 'start') detection.navigated(initialUrl);
-  if (kind === 'link') detection.addDirectLink(initialUrl);
+  if (kind === 'link') detection.addDirectLink(initialUrl, { typed: true });
 
   return {
     kind,
@@ -140,7 +140,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
         return ruling === 'load';
       },
       onOpenWindow(url) {
-        const ruling = ruleOnNewWindow(url, false);
+        const ruling = ruleOnNewWindow(url, detection.wasTapped(url));
         if (ruling === 'load') view.current?.open(url);
         else obey(ruling, url);
       },

@@ -96,8 +96,8 @@ export function createRenewal({ browser, history, notices, session, timings }: N
       () => clearTimeout(patience),
       visit.store.subscribe(review),
       visit.findings.subscribe(review),
-      // Each of these means that the viewer has moved on.
-      browser.store.subscribe((state) => state.visit !== visit && end()),
+      browser.on('movedOn', end),
+      // The failure goes when the viewer dismisses it, disconnects or casts something else.
       session.store.subscribe(({ failure }) => !failure && end()),
       history.subscribe(() => !history.get(entry.id) && end()),
     ];
