@@ -1,4 +1,4 @@
-import { delay, noop } from 'es-toolkit';
+import { delay, noop, pick, uniq } from 'es-toolkit';
 import type { CastDriverEvents, FoundDevice } from '../../ports/castDriver';
 import type { Endpoint, Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
@@ -73,18 +73,28 @@ export function createDiscovery({ sockets, http, timings, ssdpTarget, emit }: Di
       }
 
       const onReply = (reply: SearchReply) => void directory.report(reply).then(consider);
+      // Where multicast is blocked, a TV that only changed its port can still be asked directly.
+      const addresses = uniq([ssdpTarget.address, last?.address ?? ssdpTarget.address]);
+      const askAround = () =>
+        Promise.allSettled(
+          addresses.map((address) => search(sockets, { to: { ...ssdpTarget, address }, onReply, signal })),
+        );
+
       const isStillThere = last?.descriptionUrl ? directory.visit(last.descriptionUrl).then(consider) : delay(0);
-      Promise.race([isStillThere, delay(HEAD_START_MS, { signal })])
-        .then((found) => (found ? undefined : search(sockets, { to: ssdpTarget, onReply, signal })))
-        // Where the phone may not multicast, a TV that only changed its port can still be asked directly.
-        .catch(() => last && search(sockets, { to: { ...ssdpTarget, address: last.address }, onReply, signal }))
-        .catch(noop);
+      Promise.race([isStillThere, delay(HEAD_START_MS, { signal })]).then(
+        (found) => (found ? null : askAround()),
+        noop,
+      );
     });
   }
 
   async function locate(id: string, remembered?: FoundDevice): Promise<FoundDevice> {
+    const last = directory.lastSeen(id) ?? remembered;
     try {
-      return await within(timings.commandMs, (signal) => lookFor(id, directory.lastSeen(id) ?? remembered, signal));
+      const device = await within(timings.commandMs, (signal) => lookFor(id, last, signal));
+      return device.formats.length === 0 && remembered
+        ? { ...device, ...pick(remembered, ['formats', 'audioOnly']) }
+        : device;
     } catch {
       throw new CastError('unreachable', 'The TV is not on this network');
     }

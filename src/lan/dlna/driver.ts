@@ -49,6 +49,11 @@ export function createDlnaDriver({ sockets, fetch, timings, ssdpTarget = SSDP_GR
   let link: ReturnType<typeof openLink> | null = null;
   let wantedId: string | null = null;
 
+  // A scan may bring the connected TV's new port, or formats that it was slow to list.
+  on('deviceFound', (device) => {
+    if (link?.place.device.id === device.id && link.place.device.address === device.address) link.place.device = device;
+  });
+
   function linked() {
     if (!link) throw new CastError('unreachable', 'No TV is connected');
     return link;

@@ -7,7 +7,7 @@ import type { Item } from './metadata';
 import { ended, withStatus, type Playback } from './playback';
 import type { Renderer } from './renderer';
 import { ignoreRefusal } from './soap';
-import { advance, afterPlay, afterResumeSeek, type StartUp, type Step } from './startUp';
+import { advance, afterPlay, afterResumeSeek, justLoaded, type StartUp, type Step } from './startUp';
 
 /** A start that takes longer than this is not about to happen, and is watched less closely. */
 const EAGER_MS = 6_000;
@@ -31,9 +31,9 @@ export type Loading = ReturnType<typeof startLoading>;
 export function startLoading(parts: LoadingParts, item: Item, playback: Playback, startSec: number) {
   const { renderer, timings, inTurn, onOutcome } = parts;
   const work = new AbortController();
-  const fresh = { plays: { taken: 0, offered: 0, at: 0 }, seeks: null, activeAt: null, movedAt: null, last: null };
-  let startUp: StartUp = { ...fresh, playback, startSec, previousUrl: null, stallMs: timings.playbackStartMs / 2 };
+  let startUp: StartUp = { ...justLoaded, playback, startSec, previousUrl: null, stallMs: timings.playbackStartMs / 2 };
   let isHandedOver = false;
+  let isAbandoned = false;
 
   // A TV that is asking its viewer may hold a request for longer than a command is given.
   const send = <Result>(command: (signal: AbortSignal) => Promise<Result>) =>
@@ -47,7 +47,7 @@ export function startLoading(parts: LoadingParts, item: Item, playback: Playback
   async function load(signal: AbortSignal) {
     const previousUrl = await handOver(renderer, item, signal);
     isHandedOver = true;
-    startUp = { ...startUp, ...fresh, previousUrl };
+    startUp = { ...startUp, ...justLoaded, previousUrl };
     await play(signal);
   }
 
@@ -84,17 +84,18 @@ export function startLoading(parts: LoadingParts, item: Item, playback: Playback
   }
 
   async function watch() {
-    const since = Date.now();
-    while (Date.now() - since < timings.playbackStartMs * LATE_START_FACTOR) {
+    // Waits are added up, not read off the clock, so that time spent locked in a pocket does not count.
+    for (let waitedMs = 0; waitedMs < timings.playbackStartMs * LATE_START_FACTOR;) {
       await poll();
-      await delay(Date.now() - since < EAGER_MS ? QUICK_POLL_MS : PATIENT_POLL_MS, { signal: work.signal });
+      const gapMs = waitedMs < EAGER_MS ? QUICK_POLL_MS : PATIENT_POLL_MS;
+      await delay(gapMs, { signal: work.signal });
+      waitedMs += gapMs;
     }
     finish(ended(playback, 'failed', 'neverStarted'));
   }
 
   const loaded = send(load);
   loaded.then(watch).catch((error: unknown) => finish(ended(playback, 'failed', castErrorCode(error))));
-  let isAbandoned = false;
 
   return {
     /** Settles within `commandMs`. The work goes on after a timeout, so that a late answer still starts the film. */

@@ -100,7 +100,8 @@ function withPosition(playback: Playback, reading: Reading): Playback {
   const next = withStatus(playback, { positionSec, durationSec });
   if (positionSec !== null) return { ...next, jump: null, lastPosition: { sec: positionSec, at: reading.at } };
   // Where the TV gives no position, the clock still tells its natural end from a stop.
-  const sec = reading.state === 'busy' ? (playback.lastPosition?.sec ?? 0) : estimatePosition(playback, reading.at);
+  const isHeldUp = reading.state === 'busy' && playback.status.positionSec === null;
+  const sec = isHeldUp ? (playback.lastPosition?.sec ?? 0) : estimatePosition(playback, reading.at);
   return { ...next, lastPosition: { sec, at: reading.at } };
 }
 

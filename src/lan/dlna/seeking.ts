@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 
 /** TVs land on a key frame, which can be this far from the target. */
-const KEY_FRAME_SEC = 12;
+const KEY_FRAME_SEC = 30;
 /** Most TVs count in whole seconds. */
 const ROUNDING_SEC = 1.5;
 

@@ -27,8 +27,19 @@ export interface StartUp {
   /** When the TV first said that it plays. */
   activeAt: number | null;
   movedAt: number | null;
+  /** When the state or the position last changed in any way. */
+  changedAt: number;
   last: Reading | null;
 }
+
+export const justLoaded = {
+  plays: { taken: 0, offered: 0, at: 0 },
+  seeks: null,
+  activeAt: null,
+  movedAt: null,
+  changedAt: 0,
+  last: null,
+} satisfies Partial<StartUp>;
 
 const graceAfter = (attempts: number) => Math.min(GRACE_MS * attempts, LONGEST_GRACE_MS);
 
@@ -64,13 +75,15 @@ function stoppedEarly({ playback, seeks, activeAt, last }: StartUp, reading: Rea
 }
 
 function towardsStart(startUp: StartUp, reading: Reading, isAlive: boolean): Step {
-  const { seeks, movedAt, startSec, stallMs } = startUp;
+  const { seeks, changedAt, startSec, stallMs } = startUp;
   const { positionSec, durationSec, at } = reading;
+  // The link now leads to a shorter video. A seek to its end would count the film as watched.
+  if (startSec > (durationSec ?? Infinity)) return isAlive ? confirm(startUp, reading, true) : WAIT;
   const seek: Step = { do: 'seek', toSec: reachableTarget(startSec, durationSec) };
   // Until a renderer has opened the file, it acknowledges a seek and ignores it.
   if (!seeks) return durationSec !== null || isAlive ? seek : WAIT;
 
-  if (!isAlive && at - Math.max(seeks.first.at, movedAt ?? 0) > stallMs) return { do: 'reload' };
+  if (!isAlive && at - Math.max(seeks.first.at, changedAt) > stallMs) return { do: 'reload' };
   const isThere =
     positionSec === null ? seeks.missed === 0 : hasLanded({ ...seeks.first, toSec: seek.toSec }, positionSec, at);
   if (isThere) return isAlive ? confirm(startUp, reading) : WAIT;
@@ -102,7 +115,8 @@ export function advance(startUp: StartUp, reading: Reading): [StartUp, Step] {
   playback = { ...playback, reportedUrl: playback.reportedUrl ?? reading.url };
   const activeAt = startUp.activeAt ?? (reading.state === 'playing' ? reading.at : null);
   const movedAt = hasMoved(startUp.last, reading) ? reading.at : startUp.movedAt;
-  const next = { ...startUp, playback, activeAt, movedAt };
+  const isStill = reading.state === startUp.last?.state && reading.positionSec === startUp.last.positionSec;
+  const next = { ...startUp, playback, activeAt, movedAt, changedAt: isStill ? startUp.changedAt : reading.at };
   return [{ ...next, last: reading }, decide(next, reading)];
 }
 

@@ -12,6 +12,8 @@ const parser = new XMLParser({
   stopNodes: ['*.TrackMetaData', '*.CurrentURIMetaData', '*.NextURIMetaData'],
 });
 
+/** Real documents have a few hundred. Parsing many more would hold up the screen. */
+const MAX_TAGS = 4_000;
 const ROOT_END = /<\/(?:[\w-]{1,32}:)?(?:root|Envelope)\s*>/;
 const NOT_ALLOWED_IN_XML = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
@@ -22,6 +24,7 @@ export const xmlText = z.string().catch('');
 export function parseXml<Shape>(xml: string, shape: z.ZodType<Shape>): Shape {
   const end = ROOT_END.exec(xml);
   if (!end) throw new CastError('badReply', 'The reply is not a whole UPnP document');
+  if (xml.split('<', MAX_TAGS).length === MAX_TAGS) throw new CastError('badReply', 'The reply has too many tags');
   if (xml.includes('<!ENTITY')) throw new CastError('badReply', 'The reply declares entities');
   try {
     return shape.parse(parser.parse(xml.slice(0, end.index + end[0].length)));
