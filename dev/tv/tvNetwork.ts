@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '../../src/ports/events';
 import type { Endpoint } from '../../src/ports/sockets';
 import { startSsdpHub } from './dlna/ssdpHub';
 import { startMdnsResponder } from './googleCast/mdnsResponder';
@@ -9,6 +10,8 @@ export interface TvNetwork {
   /** Where a phone sends its searches, in place of the multicast groups. */
   discovery: { ssdp: Endpoint; mdns: Endpoint };
   addTv(options: TvOptions): Promise<StandInTv>;
+  /** Hears each SSDP search, as any other device on the network would. */
+  onSearch(listener: (target: string, from: Endpoint) => void): Unsubscribe;
   close(): Promise<void>;
 }
 
@@ -24,6 +27,7 @@ export async function startTvNetwork(): Promise<TvNetwork> {
       tvs.push(tv);
       return tv;
     },
+    onSearch: (listener) => ssdp.on('search', listener),
     async close() {
       await Promise.all(tvs.map((tv) => tv.close()));
       await Promise.all([ssdp.close(), mdns.close()]);

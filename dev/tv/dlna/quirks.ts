@@ -7,7 +7,7 @@ export const noDlnaQuirks = {
   /** Leaves every nth question unanswered. 0 is never. */
   ignoresEvery: 0,
 
-  /** Does not answer searches. */
+  /** Hears no searches but those sent to it directly, for which it needs an address other than 127.0.0.1. */
   undiscoverable: false,
   /** Misses this many searches before it answers one. */
   missesSearches: 0,

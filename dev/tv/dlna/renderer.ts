@@ -66,7 +66,7 @@ export async function startDlnaRenderer(options: DlnaRendererOptions) {
       condition = next;
     },
     async close() {
-      stopAnswering();
+      await stopAnswering();
       const closed = once(server.close(), 'close');
       server.closeAllConnections();
       await closed;

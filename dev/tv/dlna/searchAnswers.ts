@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
+import type { Endpoint } from '../../../src/ports/sockets';
 import { createNodeSockets } from '../../node/sockets';
 import { DIAL_PATH, DIAL_SERVICE, RENDERER_PATH } from './description';
 import type { DlnaQuirks } from './quirks';
-import type { SsdpHub } from './ssdpHub';
+import { startSsdpHub, type SsdpHub } from './ssdpHub';
 
 interface Answerer {
   address: string;
@@ -13,8 +14,7 @@ interface Answerer {
   announceId: () => string | null;
 }
 
-function pathFor(target: string, { mirrorOnly, secondDevice, undiscoverable }: DlnaQuirks): string | null {
-  if (undiscoverable) return null;
+function pathFor(target: string, { mirrorOnly, secondDevice }: DlnaQuirks): string | null {
   if (target === DIAL_SERVICE) return mirrorOnly || secondDevice ? DIAL_PATH : null;
   return !mirrorOnly && /^ssdp:all$|:(MediaRenderer|AVTransport):1$/.test(target) ? RENDERER_PATH : null;
 }
@@ -24,7 +24,7 @@ export async function answerSearches(hub: SsdpHub, { address, origin, quirks, an
   const socket = await createNodeSockets(address).openUdp();
   let searches = 0;
 
-  const stopListening = hub.on('search', (target, from) => {
+  function answer(target: string, from: Endpoint) {
     const path = pathFor(target, quirks());
     const id = path && ++searches > quirks().missesSearches ? announceId() : null;
     if (!id) return;
@@ -40,10 +40,15 @@ export async function answerSearches(hub: SsdpHub, { address, origin, quirks, an
     sleep(quirks().searchDelayMs, null, { ref: false })
       .then(() => socket.send(Buffer.from(`${lines.join('\r\n')}\r\n\r\n`), from))
       .catch(noop);
-  });
+  }
 
-  return () => {
+  const stopListening = hub.on('search', (target, from) => quirks().undiscoverable || answer(target, from));
+  const direct = address === hub.endpoint.address ? null : await startSsdpHub({ ...hub.endpoint, address });
+  direct?.on('search', answer);
+
+  return async () => {
     stopListening();
     socket.close();
+    await direct?.close();
   };
 }

@@ -20,16 +20,16 @@ const REQUIRED_LINES = [
 ];
 
 /** Stands in for the multicast group: it takes real searches by unicast on loopback, and passes them to every TV. */
-export async function startSsdpHub(): Promise<SsdpHub> {
+export async function startSsdpHub(at: Endpoint = { address: '127.0.0.1', port: 0 }): Promise<SsdpHub> {
   const { on, emit } = createEmitter<HubEvents>();
-  const socket = dgram.createSocket('udp4', (data, from) => {
+  const socket = dgram.createSocket({ type: 'udp4', reuseAddr: at.port !== 0 }, (data, from) => {
     const text = data.toString();
     const target = /^ST: (.+)\r$/im.exec(text)?.[1];
     if (target && text.endsWith('\r\n\r\n') && REQUIRED_LINES.every((line) => line.test(text))) {
       emit('search', target, from);
     }
   });
-  await once(socket.bind(0, '127.0.0.1'), 'listening');
+  await once(socket.bind(at.port, at.address), 'listening');
   const { address, port } = socket.address();
   return { on, endpoint: { address, port }, close: () => new Promise((resolve) => socket.close(resolve)) };
 }
