@@ -19,9 +19,19 @@ async function openHome(protocol, quirks, onFinished) {
   const tv = await addTv({ quirks });
   const id = tv.ids[protocol];
 
+  // A scan that outlives its test must not go on sending to a port that is no longer ours.
+  const nodeSockets = createNodeSockets('127.0.0.1');
+  let isOver = false;
+  onFinished(() => (isOver = true));
+  async function openUdp() {
+    const socket = await nodeSockets.openUdp();
+    return { ...socket, send: async (data, to) => isOver || socket.send(data, to) };
+  }
+  const sockets = { ...nodeSockets, openUdp };
+
   function addPhone({ timings = {}, ...options } = {}) {
     const driver = createLan({
-      sockets: createNodeSockets('127.0.0.1'),
+      sockets,
       serviceBrowser: createNodeServiceBrowser({ responder: network.discovery.mdns }),
       fetch,
       timings: { ...standardTimings, ...timings },
@@ -64,6 +74,7 @@ async function openHome(protocol, quirks, onFinished) {
     tv,
     id,
     network,
+    sockets,
     addTv,
     addPhone,
     onFinished,

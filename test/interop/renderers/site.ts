@@ -13,6 +13,7 @@ const video = `${picture} ${sound} -c:v libx264 -preset ultrafast -g 20 -pix_fmt
 const recipes = {
   'film.mp4': `${video} -t 600`,
   'clip.mp4': `${video} -t 4`,
+  'song.m4a': `${sound} -t 60`,
   'memo.m4a': `${sound} -t 1.2`,
   'photo.jpg': `${picture} -frames:v 1`,
 };

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { loadAndConfirm } from '../../../dev/node/lanDrivers';
 import { castableVideo } from '../../../src/features/queue/item';
@@ -120,6 +121,16 @@ export const scenarios = {
     assert.ok(requests.includes(`GET /${link}`));
     // Rygel echoes metadata with one level of escaping lost, so its title cannot be read back.
     if (renderer !== 'rygel') await tvShows({ title });
+  },
+
+  async 'keeps a photo up, and confirms a song that follows it'({ driver, device, url, requests }) {
+    await driver.connect(device.id);
+    await loadAndConfirm(driver, url('photo.jpg'), 'image/jpeg', 0, aVideo());
+    await sleep(2_000);
+    assert.equal((await driver.getPosition()).state, 'playing');
+    assert.ok(requests.includes('GET /photo.jpg'));
+    const { positionSec } = await loadAndConfirm(driver, url('song.m4a'), 'audio/mp4', 20, aVideo());
+    assert.ok(from(20)(positionSec));
   },
 
   async 'is found, and left playing at 5:00, by npm run tv'({ url, device, tvShows }) {
