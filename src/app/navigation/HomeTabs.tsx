@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NowPlayingBar } from '../../components/casting/NowPlayingBar';
 import { Icon } from '../../components/kit';
+import { useRenewalOnExpiry } from '../../features/renewal/useRenewalOnExpiry';
 import type { TabRoutes } from '../../shared/routes';
 import { useColors } from '../../theme/context';
 import { sizes, typeScale } from '../../theme/tokens';
@@ -15,6 +16,8 @@ export function HomeTabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useRenewalOnExpiry();
+
   return (
     <Tabs.Navigator
       tabBar={(props) => <Bars {...props} />}

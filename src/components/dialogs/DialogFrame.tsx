@@ -14,22 +14,17 @@ export interface Closable {
 interface Props extends Closable {
   title: string;
   message?: string;
+  /** False where a stray tap would lose typed text. */
+  closesOutside: boolean;
   children: ReactNode;
 }
 
-export function DialogFrame({
-  isOpen,
-  onClose,
-  title,
-  message,
-  children,
-  closesOutside,
-}: Props & { closesOutside: boolean }) {
+export function DialogFrame({ isOpen, onClose, title, message, children, closesOutside }: Props) {
   const transition = useTransition();
   return (
     <AlertDialog isOpen={isOpen} onClose={onClose} closeOnOverlayClick={closesOutside} avoidKeyboard>
       <AlertDialogBackdrop {...transition} />
-      <AlertDialogContent aria-label={title} {...transition} style={styles.dialog}>
+      <AlertDialogContent aria-label={title} {...transition} shadowOpacity={0} style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}

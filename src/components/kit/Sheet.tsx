@@ -37,6 +37,7 @@ export function Sheet({ isOpen, title, scrolls = true, onClose, children }: Prop
       <ActionsheetContent
         aria-label={title}
         h="auto"
+        shadowOpacity={0}
         {...transition}
         style={{ ...styles.sheet, maxHeight, paddingBottom: insets.bottom }}
       >

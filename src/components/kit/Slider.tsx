@@ -50,6 +50,7 @@ export function Slider(props: Props) {
         style={[styles.target, disabled && styles.disabled]}
       >
         <View style={styles.rail}>
+          <View style={styles.start} />
           <Animated.View style={[styles.filled, filled]}>
             <Animated.View style={[styles.thumb, grown]} />
           </Animated.View>
@@ -101,9 +102,17 @@ function useSliding({ value, max, step = 1, disabled, onSlide, onCommit }: Props
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { height: sizes.touch, justifyContent: 'center', paddingHorizontal: thumbSize / 2 },
+  target: { height: sizes.touch, justifyContent: 'center' },
   disabled: { opacity: opacity.disabled },
-  rail: { height: 6, borderRadius: radius.pill, backgroundColor: colors.line },
+  start: {
+    position: 'absolute',
+    left: 0,
+    width: thumbSize,
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
+  rail: { height: 6, paddingHorizontal: thumbSize / 2, borderRadius: radius.pill, backgroundColor: colors.line },
   filled: { height: 6, justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.accent },
   thumb: {
     position: 'absolute',

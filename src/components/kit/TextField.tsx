@@ -21,7 +21,13 @@ export function TextField({ label, icon, isInvalid, trailing, style, ...input }:
   return (
     <Input isInvalid={isInvalid} style={StyleSheet.flatten([styles.field, style])}>
       {icon && <Icon name={icon} size={18} color="inkMuted" />}
-      <InputField aria-label={label} selectionColor={colors.accent} {...input} style={styles.input} />
+      <InputField
+        aria-label={label}
+        placeholderTextColor={colors.inkMuted}
+        selectionColor={colors.accent}
+        {...input}
+        style={styles.input}
+      />
       {trailing}
     </Input>
   );

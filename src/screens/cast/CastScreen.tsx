@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
+import { ContinueWatchingShelf } from '../../components/history/ContinueWatchingShelf';
 import { TabPage } from '../../components/Page';
 import { TileGrid } from './TileGrid';
 import { tiles } from './tiles';
@@ -14,6 +15,7 @@ export function CastScreen() {
       <WebsiteHero />
       <TileGrid tiles={tiles} />
       <TvInvitation />
+      <ContinueWatchingShelf />
     </TabPage>
   );
 }
