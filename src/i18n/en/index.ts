@@ -8,3 +8,4 @@ export { picker } from './picker';
 export { remote } from './remote';
 export { transport } from './transport';
 export { tv } from './tv';
+export { uploadPage } from './uploadPage';
