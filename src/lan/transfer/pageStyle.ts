@@ -15,6 +15,7 @@ export const pageStyle = ({ colors, fontUris }: UploadPageLook) => `${fontUris ?
 
 * { box-sizing: border-box; margin: 0 }
 [hidden] { display: none !important }
+::selection { background: var(--accent); color: var(--onAccent) }
 :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px }
 body { max-width: 676px; margin: auto; padding: 0 18px; background: var(--canvas); color: var(--ink) }
 body { font: 1rem/1.45 Figtree, system-ui, sans-serif; font-variant-numeric: tabular-nums }
@@ -50,6 +51,8 @@ label { margin-bottom: 8px }
 #code[aria-invalid=true] { outline: 2px solid var(--danger) }
 #entry-problem { min-height: 1.45em; margin: 8px 0; color: var(--danger); font-size: .875rem }
 #drop { border: 2px dashed var(--line) }
+main:has(li) #drop { padding-block: 8px 24px }
+main:has(li) #drop .emblem { display: none }
 .dragging #drop { border-color: var(--accent); background: var(--accentSoft) }
 .dragging #drop .emblem { background: var(--accent); color: var(--onAccent) }
 
@@ -75,5 +78,6 @@ li svg, progress { display: none }
 [data-state=sending] progress, [data-state=saved] .done { display: block }
 [data-state=failed] .kind { background: var(--dangerSoft) }
 [data-state=failed] :is(.kind, .detail) { color: var(--danger) }
+@media (max-width: 360px) { header span, .kind { display: none } .panel { padding: 24px 16px } }
 @media (prefers-reduced-motion: no-preference) { .panel, .emblem { transition: background .18s, border-color .18s } }
 `;
