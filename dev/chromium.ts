@@ -23,6 +23,9 @@ const loopbackFlags = [
   '--no-proxy-server',
 ];
 
+/** A screencast has as many pixels as the browser's own screen, whatever a tab emulates. */
+export const sharpPictures = ['--force-device-scale-factor=2'];
+
 function findChromium(): string {
   const { CHROME_PATH, PATH = '' } = process.env;
   if (CHROME_PATH) {

@@ -1,0 +1,32 @@
+import type { HostContext } from '../part';
+import { fetchPart } from './fetch';
+import { lanPart } from './lan';
+import { pagesPart } from './pages';
+import { phonePart } from './phone';
+import { setupPart } from './setup';
+import { tvsPart } from './tvs';
+
+export function createParts(context: HostContext) {
+  return {
+    fetch: fetchPart(context),
+    lan: lanPart(context),
+    pages: pagesPart(context),
+    phone: phonePart(context),
+    setup: setupPart(context),
+    tvs: tvsPart(context),
+  };
+}
+
+type Parts = ReturnType<typeof createParts>;
+
+type Side<Name extends string> = {
+  [Area in keyof Parts]: Parts[Area] extends Record<Name, infer Offer>
+    ? Offer extends (signal: AbortSignal) => infer Made
+      ? Made
+      : Offer
+    : never;
+};
+
+export type AppSide = Side<'forApp'>;
+export type StageSide = Side<'forStage'>;
+export type HostControls = Side<'controls'>;

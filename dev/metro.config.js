@@ -1,0 +1,10 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { bundleInjected } = require('../scripts/bundleInjected');
+
+bundleInjected();
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '..')];
+
+module.exports = config;

@@ -1,0 +1,1 @@
+export { buildBundle as default } from './bundle';
