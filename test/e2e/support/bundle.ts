@@ -36,4 +36,7 @@ export async function buildBundle() {
 }
 
 /** Serves the bundle, with its page at `/app/`. */
-export const bundleRoutes = () => express.Router().use(['/app', '/'], express.static(bundleFolder));
+export function bundleRoutes() {
+  const files = express.static(bundleFolder);
+  return express.Router().use('/app', files).use(files);
+}
