@@ -1,0 +1,25 @@
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { expoModules, reactNativeModules } from './nativeModules';
+import { phone, resetPhone } from './phone';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(reactNativeModules));
+Object.assign(globalThis.expo.modules, expoModules);
+
+Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
+AppState.addEventListener = (type, listener) => DeviceEventEmitter.addListener(`appState:${type}`, listener);
+
+// react-native-udp logs every step in development.
+jest.spyOn(console, 'log').mockImplementation();
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetPhone();
+});
