@@ -27,6 +27,7 @@ export function openMediaApp({ player, quirks, broadcast, onTimedOut, onScreenTa
   let ownLoadCount = player.snapshot().loadCount;
   let statusRequests = 0;
   let isCommanding = false;
+  let isHung = false;
   let quitTimer: NodeJS.Timeout | undefined;
 
   const entries = (withMedia: boolean) =>
@@ -70,7 +71,7 @@ export function openMediaApp({ player, quirks, broadcast, onTimedOut, onScreenTa
         requestHeaders: receiverHeaders,
         accept: (info) => admit(info, media, quirks()),
       });
-      announce(entries(true));
+      announce(entries(true), quirks().answersLoadEarly ? requestId : 0);
       const { kind } = await loaded;
       loading.isLoaded = true;
       if (kind === 'photo' && quirks().finishesPhotos) return endSession('FINISHED', requestId);
@@ -115,7 +116,7 @@ export function openMediaApp({ player, quirks, broadcast, onTimedOut, onScreenTa
 
   return {
     handle(request: CastRequest, reply: Reply) {
-      if (quirks().hungApp) return;
+      if (isHung) return;
       if (request.type === 'LOAD' && request.media) {
         return void load(request.media, quirks().leavesLoadUnanswered ? { ...request, requestId: 0 } : request, reply);
       }
@@ -123,6 +124,7 @@ export function openMediaApp({ player, quirks, broadcast, onTimedOut, onScreenTa
       const isEmpty = quirks().emptyStatuses && statusRequests++ % 2 === 0;
       reply({ type: 'MEDIA_STATUS', status: isEmpty ? [] : entries(!quirks().omitsMedia) });
     },
+    hang: () => void (isHung = true),
     loseStream() {
       if (!session) return;
       const detail = errorDetail(new LoadError('unreachable'), session.media, quirks());

@@ -88,25 +88,25 @@ export function createPlatform({ player, quirks, broadcast }: PlatformOptions) {
     announce(status());
   }
 
-  async function askViewer({ requestId }: CastRequest, reply: Reply) {
+  async function launch({ appId, requestId }: CastRequest, reply: Reply) {
+    const { cancelsFirstLaunch, asksViewer, answersLaunchEarly, leavesLaunchUnanswered, launchDelayMs } = quirks();
     const report = (progress: string) =>
       reply({ type: 'LAUNCH_STATUS', requestId: undefined, launchRequestId: requestId, status: progress });
-    report('USER_PENDING_AUTHORIZATION');
-    const isAllowed = await new Promise<boolean>((resolve) => prompts.push(resolve));
-    if (isAllowed) report('USER_ALLOWED');
-    else reply({ type: 'LAUNCH_ERROR', extendedError: 'USER_NOT_ALLOWED' });
-    return isAllowed;
-  }
-
-  async function launch(request: CastRequest, reply: Reply) {
-    const { cancelsFirstLaunch, asksViewer, answersLaunchEarly, launchDelayMs } = quirks();
-    if (request.appId !== MEDIA_RECEIVER_APP_ID) return reply({ type: 'LAUNCH_ERROR', reason: 'NOT_FOUND' });
-    if (cancelsFirstLaunch && launches++ === 0) return reply({ type: 'LAUNCH_ERROR', reason: 'CANCELLED' });
-    if (asksViewer && !(await askViewer(request, reply))) return;
+    const cancel = () => reply({ type: 'LAUNCH_ERROR', reason: 'CANCELLED' });
+    if (appId !== MEDIA_RECEIVER_APP_ID) return reply({ type: 'LAUNCH_ERROR', reason: 'NOT_FOUND' });
+    const turn = ++launches;
+    if (cancelsFirstLaunch && turn === 1) return cancel();
+    if (asksViewer) {
+      report('USER_PENDING_AUTHORIZATION');
+      const isAllowed = await new Promise<boolean>((resolve) => prompts.push(resolve));
+      if (!isAllowed) return reply({ type: 'LAUNCH_ERROR', extendedError: 'USER_NOT_ALLOWED' });
+    }
+    if (asksViewer || leavesLaunchUnanswered) report('USER_ALLOWED');
     if (answersLaunchEarly) reply(status());
     if (launchDelayMs > 0) await setTimeout(launchDelayMs, null, { ref: false });
+    if (turn !== launches) return cancel();
     switchTo(MEDIA_RECEIVER_APP_ID);
-    if (!answersLaunchEarly) reply(status());
+    if (!answersLaunchEarly && !leavesLaunchUnanswered) reply(status());
   }
 
   function stop({ sessionId }: CastRequest, reply: Reply) {

@@ -20,12 +20,14 @@ export const noCastQuirks = {
   cancelsFirstLaunch: false,
   /** Answers a launch before the app is listed. */
   answersLaunchEarly: false,
+  /** Answers a launch only with USER_ALLOWED, and then lists the app. */
+  leavesLaunchUnanswered: false,
+  /** Answers a load while it is still loading. */
+  answersLoadEarly: false,
   /** Takes a load and stays on its logo. */
   loadsForever: false,
   /** Plays what it is sent, but never answers the load itself. */
   leavesLoadUnanswered: false,
-  /** Its media app answers nothing. */
-  hungApp: false,
   /** Says PAUSED before it starts to play. */
   startsPaused: false,
   /** Says PLAYING while its position stands still. */

@@ -96,6 +96,8 @@ export async function startCastReceiver(options: CastReceiverOptions) {
     answerPrompt: platform.answerPrompt,
     /** The site stops serving in the middle of a film. */
     loseStream: () => platform.app().media?.loseStream(),
+    /** The media app stays listed but answers nothing, as when Android TV has put it in the background. */
+    hangApp: () => platform.app().media?.hang(),
     dropConnections: senders.hangUp,
     /** The open connections go dead with no word to their senders. New ones work. */
     cutOffConnections: senders.cutOff,

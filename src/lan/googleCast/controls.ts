@@ -3,6 +3,7 @@ import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
 import { withDeadline } from '../deadline';
 import { afterAppClosed } from './item';
+import { createLauncher } from './launcher';
 import type { LoadRequest } from './loadCommand';
 import { assertAccepted } from './messages';
 import type { Command } from './protocol';
@@ -14,6 +15,7 @@ export type Controls = ReturnType<typeof createControls>;
 /** What can be done with one connected TV. */
 export function createControls(link: TvLink, timings: Timings) {
   const { state } = link;
+  const launch = createLauncher(link, timings);
   let start: Start | null = null;
   /** A load waits for this, or it would go to an app that is closing. */
   let stopping: Promise<void> = Promise.resolve();
@@ -32,10 +34,8 @@ export function createControls(link: TvLink, timings: Timings) {
   /** Closing the app gives the TV back. Stopping only the media would leave a logo, or a photo, on its screen. */
   async function closeApp() {
     const ours = link.app();
-    // An app that has hung says nothing, and must close all the same.
-    await Promise.all([link.readApps(), withDeadline(link.readMedia(), timings.commandMs / 4).catch(noop)]);
-    if (!ours || state.isTakenOver() || link.app()?.transportId !== ours.transportId) return;
-    assertAccepted(await link.askTv({ type: 'STOP', sessionId: ours.sessionId }));
+    await link.survey();
+    if (ours && !state.isTakenOver() && link.app()?.transportId === ours.transportId) await link.closeApp();
   }
 
   async function stop() {
@@ -57,7 +57,7 @@ export function createControls(link: TvLink, timings: Timings) {
     check: link.check,
     load(request: LoadRequest) {
       start?.abandon();
-      start = startPlayback(link, request, timings, stopping);
+      start = startPlayback(request, { link, timings, launch, after: stopping });
       return start.taken;
     },
     play: () => command({ type: 'PLAY' }),

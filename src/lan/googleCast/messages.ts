@@ -23,7 +23,13 @@ const mediaEntry = z.object({
   extendedStatus: lenient(z.object({ mediaSessionId: number, media })),
 });
 
-const application = z.object({ appId: text, sessionId: text, transportId: text, isIdleScreen: flag });
+const application = z.object({
+  appId: text,
+  sessionId: text,
+  transportId: text,
+  isIdleScreen: flag,
+  namespaces: lenient(z.array(z.object({ name: text }))),
+});
 
 const receiverStatus = z.object({
   applications: lenient(z.array(application)),

@@ -4,41 +4,22 @@ import type { Timings } from '../../shared/timings';
 import { isShortOfStart, requestedItem, stopped } from './item';
 import { loadCommand, type LoadRequest } from './loadCommand';
 import { assertAccepted } from './messages';
-import { MEDIA_RECEIVER_APP_ID } from './protocol';
 import type { TvLink } from './tvLink';
 
 const CONFIRM_POLL_MS = 100;
 const POLLS_PER_SEEK = 6;
 const MOST_SEEKS = 2;
-/** A viewer may take minutes to find the remote and approve, and a late start still counts. */
-const PATIENCE_MS = 5 * 60_000;
 
 /** Once the signal aborts, the TV's state belongs to whatever came next. */
 function assertWanted(signal: AbortSignal) {
   if (signal.aborted) throw new CastError('refused', 'The load was abandoned');
 }
 
-async function launch(link: TvLink, signal: AbortSignal) {
-  const ask = () => link.askTv({ type: 'LAUNCH', appId: MEDIA_RECEIVER_APP_ID }, PATIENCE_MS);
-  const reply = await ask();
-  assertWanted(signal);
-  // A TV that is waking from standby cancels the first launch.
-  assertAccepted(reply?.reason === 'CANCELLED' && !reply.extendedError ? await ask() : reply);
-}
-
-/** Some TVs answer a launch before the app is listed. */
-async function waitForApp(link: TvLink, { playbackStartMs }: Timings, signal: AbortSignal) {
-  for (const deadline = Date.now() + playbackStartMs; !link.app(); await link.readApps()) {
-    if (Date.now() > deadline) throw new CastError('neverStarted', 'The player on the TV did not open');
-    await delay(CONFIRM_POLL_MS, { signal });
-  }
-}
-
 async function sendLoad(link: TvLink, request: LoadRequest, signal: AbortSignal) {
   link.state.loadSent();
   const command = { ...loadCommand(request), sessionId: link.app()?.sessionId };
   try {
-    const reply = await link.askAppOnce(command, PATIENCE_MS);
+    const reply = await link.askAppOnce(command);
     if (!reply) await link.readApps();
     assertWanted(signal);
     if (reply?.type === 'LOAD_CANCELLED') link.state.update((item) => stopped(item, 'replaced'));
@@ -75,7 +56,7 @@ async function confirm(link: TvLink, { playbackStartMs }: Timings, signal: Abort
  */
 function signOfProgress(link: TvLink, { commandMs }: Timings, until: Promise<void>) {
   return new Promise<void>((resolve, reject) => {
-    const stopListening = link.on('askingViewer', resolve);
+    const stopListening = link.on('launching', resolve);
     const timer = setTimeout(() => void link.readApps().then(resolve, reject), commandMs / 8);
     void until.then(resolve, reject).finally(() => {
       stopListening();
@@ -92,16 +73,24 @@ export interface Start {
   abandon(): void;
 }
 
-export function startPlayback(link: TvLink, request: LoadRequest, timings: Timings, after: Promise<unknown>): Start {
+interface StartOptions {
+  link: TvLink;
+  timings: Timings;
+  launch(): Promise<void>;
+  /** Nothing is sent before this resolves. */
+  after: Promise<void>;
+}
+
+export function startPlayback(request: LoadRequest, { link, timings, launch, after }: StartOptions): Start {
   const wanted = new AbortController();
   const { signal } = wanted;
 
   async function load() {
     await after;
-    await link.readApps();
+    const { isAppHung } = await link.survey();
+    if (isAppHung && !signal.aborted) await link.closeApp();
     assertWanted(signal);
-    if (!link.app()) await launch(link, signal);
-    await waitForApp(link, timings, signal);
+    if (!link.app()) await launch();
     assertWanted(signal);
     await sendLoad(link, request, signal);
     confirm(link, timings, signal).catch(noop);

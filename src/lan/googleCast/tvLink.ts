@@ -2,12 +2,16 @@ import { noop } from 'es-toolkit';
 import type { FoundDevice } from '../../ports/castDriver';
 import { CastError, castErrorCode } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';
+import { withDeadline } from '../deadline';
 import type { Channel } from './channel';
 import type { Call } from './dialer';
 import type { Frame } from './frames';
-import { failureIn, type Message, type ReceiverStatus } from './messages';
+import { assertAccepted, failureIn, type Message, type ReceiverStatus } from './messages';
 import { IDLE_SCREEN_APP_ID, MEDIA_RECEIVER_APP_ID, namespaces, PLATFORM_ID, type Command } from './protocol';
 import type { TvState } from './tvState';
+
+/** A viewer may take minutes to find the remote and approve, and a late start still counts. */
+const PATIENCE_MS = 5 * 60_000;
 
 interface MediaApp {
   sessionId: string | undefined;
@@ -21,8 +25,9 @@ interface TvLinkOptions {
 }
 
 function mediaAppIn({ applications = [] }: ReceiverStatus): MediaApp | null {
-  const { sessionId, transportId } = applications.find(({ appId }) => appId === MEDIA_RECEIVER_APP_ID) ?? {};
-  return transportId ? { sessionId, transportId } : null;
+  const app = applications.find(({ appId }) => appId === MEDIA_RECEIVER_APP_ID);
+  const takesMedia = app?.namespaces?.some(({ name }) => name === namespaces.media) ?? true;
+  return app?.transportId && takesMedia ? { sessionId: app.sessionId, transportId: app.transportId } : null;
 }
 
 const isBusy = ({ applications = [] }: ReceiverStatus) =>
@@ -32,10 +37,11 @@ export type TvLink = ReturnType<typeof createTvLink>;
 
 /** The tie to one TV and its media app, over as many connections as it takes. All that it hears goes to `state`. */
 export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
-  const events = createEmitter<{ askingViewer: [] }>();
+  const events = createEmitter<{ launching: []; appListed: [] }>();
   let call: Call | null = null;
   let dialling: Promise<Call> | null = null;
   let app: MediaApp | null = null;
+  let emptyStatusesInARow = 0;
   let isReleased = false;
 
   function hearApps(status: ReceiverStatus) {
@@ -44,11 +50,12 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
     const hasGone = before !== null && before.transportId !== app?.transportId;
     if (hasGone) call?.channel.forget(before.transportId);
     if (hasGone || !app) state.hearAppGone(isBusy(status));
+    if (app) events.emit('appListed');
   }
 
   function hear(message: Message, { source, namespace }: Frame) {
     const { type, receiverStatus, mediaEntries } = message;
-    if (type === 'LAUNCH_STATUS') events.emit('askingViewer');
+    if (type === 'LAUNCH_STATUS') events.emit('launching');
     if (receiverStatus && namespace === namespaces.receiver) {
       state.hearVolume(receiverStatus.volume);
       // A change of volume may come without the apps, so only the answer to GET_STATUS proves that there are none.
@@ -56,7 +63,10 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
     }
     if (source !== app?.transportId) return;
     if (type === 'CLOSE') readApps().catch(noop);
-    if (mediaEntries) state.hearMedia(mediaEntries);
+    if (mediaEntries) {
+      emptyStatusesInARow = mediaEntries.length > 0 ? 0 : emptyStatusesInARow + 1;
+      state.hearMedia(mediaEntries);
+    }
     const failure = failureIn(message);
     if (failure && failure.code !== 'refused') state.hearError(failure.code);
   }
@@ -95,8 +105,8 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
     }
   }
 
-  const askTv = (command: Command, timeoutMs = commandMs) =>
-    redialling((channel) => channel.request(PLATFORM_ID, namespaces.receiver, command, timeoutMs));
+  const askTv = (command: Command) =>
+    redialling((channel) => channel.request(PLATFORM_ID, namespaces.receiver, command, commandMs));
 
   const requestOfApp = async (channel: Channel, command: Command, timeoutMs: number) =>
     app && channel.request(app.transportId, namespaces.media, command, timeoutMs);
@@ -113,7 +123,15 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
   /** Some receivers now and then give an empty status in the middle of a film, so it takes two to be believed. */
   async function readMedia() {
     const isEmpty = async () => (await askApp({ type: 'GET_STATUS' }))?.mediaEntries?.length === 0;
-    if ((await isEmpty()) && state.item().state !== 'stopped' && (await isEmpty())) state.hearNoMedia();
+    const looksGone = (await isEmpty()) && state.item().state !== 'stopped' && (await isEmpty());
+    if (looksGone && emptyStatusesInARow > 1) state.hearNoMedia();
+  }
+
+  async function refresh() {
+    await open();
+    const asked = app?.transportId;
+    await Promise.all([readApps(), readMedia()]);
+    if (app?.transportId !== asked) await readMedia();
   }
 
   return {
@@ -122,8 +140,10 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
     app: () => app,
     askTv,
     askApp,
-    /** For a command that would do harm if it arrived twice. */
-    askAppOnce: async (command: Command, timeoutMs: number) => requestOfApp((await open()).channel, command, timeoutMs),
+    /** These two are for commands that take long, and would do harm if they arrived twice. */
+    askTvOnce: async (command: Command) =>
+      (await open()).channel.request(PLATFORM_ID, namespaces.receiver, command, PATIENCE_MS),
+    askAppOnce: async (command: Command) => requestOfApp((await open()).channel, command, PATIENCE_MS),
     readApps,
     readMedia,
 
@@ -131,11 +151,17 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
       if (call?.channel.isOpen()) await readApps();
       return { ...(await open()).device, lastSeen: new Date().toISOString() };
     },
-    async refresh() {
-      await open();
-      const asked = app?.transportId;
-      await Promise.all([readApps(), readMedia()]);
-      if (app?.transportId !== asked) await readMedia();
+    refresh,
+    /** A `refresh` that waits only briefly for the media app, and says whether it has hung. */
+    async survey() {
+      const answered = refresh().then(() => true, noop);
+      await readApps();
+      return { isAppHung: !(await withDeadline(answered, commandMs / 4).catch(noop)) && app !== null };
+    },
+    async closeApp() {
+      const reply = await askTv({ type: 'STOP', sessionId: app?.sessionId });
+      if (app) assertAccepted(reply);
+      hearApps({});
     },
     release() {
       isReleased = true;

@@ -126,6 +126,15 @@ describe('loading', () => {
     expect(statuses.map(({ state }) => state)).not.toContain('stopped');
   });
 
+  it('plays the second video when it is chosen during the launch', async ({ load, cast, tv, sent, url }) => {
+    tv.setQuirks({ launchDelayMs: 300 });
+    const first = load();
+    await eventually(() => expect(sent('LAUNCH')).toHaveLength(1));
+    await Promise.all([first, cast('other.m3u8')]);
+    expect(sent('LAUNCH')).toHaveLength(1);
+    expect(tv.player.snapshot()).toMatchObject({ state: 'playing', url: url('other.m3u8') });
+  });
+
   it('loads straight after a stop that is still under way', async ({ cast, driver, hears, player, url }) => {
     await cast();
     await Promise.all([driver.stop(), driver.load(url('song.wav'), 'audio/wav', 0, details)]);

@@ -26,6 +26,29 @@ it('does not load twice when only the answer was lost', async ({ load, tv, playe
   expect(sent('LOAD')).toHaveLength(1);
 });
 
+it('does not repeat an unanswered launch over a new connection', async ({ cast, driver, tv, sent }) => {
+  tv.setQuirks({ leavesLaunchUnanswered: true });
+  await cast();
+  tv.dropConnections();
+  await driver.pause();
+  expect(await driver.getPosition()).toMatchObject({ state: 'paused' });
+  expect(sent('LAUNCH')).toHaveLength(1);
+});
+
+it('closes a player that has hung', async ({ cast, driver, tv }) => {
+  await cast();
+  tv.hangApp();
+  await driver.stop();
+  expect(tv.isMediaAppOpen()).toBe(false);
+});
+
+it('opens a new player for the next cast when the old one has hung', async ({ cast, tv, player, url }) => {
+  await cast();
+  tv.hangApp();
+  await cast('other.m3u8');
+  expect(player.snapshot()).toMatchObject({ state: 'playing', url: url('other.m3u8') });
+});
+
 it('learns that the receiver quit in a pause while it was away', async ({ cast, driver, tv }) => {
   await cast();
   await driver.pause();
