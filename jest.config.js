@@ -31,4 +31,9 @@ const project = (platform) => ({
   clearMocks: true,
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // A first run compiles the whole app once for each system, and on two cores Jest would do them in turn.
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};
