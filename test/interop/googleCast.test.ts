@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { Server } from 'castv2';
 import { Client, DefaultMediaReceiver } from 'castv2-client';
@@ -93,7 +94,7 @@ it('the driver casts to castv2’s server', async ({ driver, hears, url }) => {
 
 test('a multicast scan finds what python-zeroconf announces, in a network namespace', async () => {
   const withLoopbackOnly = 'ip link set lo up multicast on && ip route add 224.0.0.0/4 dev lo && exec "$@"';
-  const scan = [process.execPath, '--import', 'tsx', helper('scan.ts')];
+  const scan = [process.execPath, '--import', 'tsx', fileURLToPath(new URL('./googleCast/scan.ts', import.meta.url))];
   const { stdout } = await run('unshare', [
     '--net',
     'sh',

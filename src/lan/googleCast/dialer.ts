@@ -18,8 +18,6 @@ export interface Call {
   status: ReceiverStatus;
 }
 
-export type Dialer = ReturnType<typeof createDialer>;
-
 /** Opens connections to TVs, wherever they have moved to. */
 export function createDialer(sockets: Sockets, discovery: Discovery, commandMs: number) {
   async function greet(at: Endpoint) {

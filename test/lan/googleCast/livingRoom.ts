@@ -18,6 +18,13 @@ async function openRoom() {
   const [origin, mdns] = await Promise.all([startOrigin(), startMdnsResponder()]);
   const cleanUps = [origin.close, mdns.close];
 
+  /** No scan outlives the responder's port. */
+  function browse(type, listener) {
+    const stop = createNodeServiceBrowser({ responder: mdns.endpoint }).browse(type, listener);
+    cleanUps.unshift(stop);
+    return stop;
+  }
+
   async function addTv(options = {}) {
     const player = createPlayer();
     const identity = { id: TV_ID, name: 'Den TV', model: 'Cast Stick', address: '127.0.0.1' };
@@ -29,7 +36,7 @@ async function openRoom() {
   function addPhone({ timings = {}, ...options } = {}) {
     const driver = createGoogleCastDriver({
       sockets: createNodeSockets('127.0.0.1'),
-      serviceBrowser: createNodeServiceBrowser({ responder: mdns.endpoint }),
+      serviceBrowser: { browse },
       timings: { ...standardTimings, ...timings },
       usualPort: tv.port(),
       ...options,
@@ -61,7 +68,7 @@ async function openRoom() {
     addTv,
     addPhone,
     async close() {
-      for (const cleanUp of cleanUps) await cleanUp();
+      for (const cleanUp of [...cleanUps]) await cleanUp();
     },
   };
 }
