@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import mime from 'mime';
 import { z } from 'zod';
+import { createPageDetection } from '../../src/features/detection/pageDetection';
 import type { WebVideo } from '../../src/features/detection/webVideo';
 import { isDeadLink } from '../../src/features/session/diagnosis';
 import { checkLink } from '../../src/features/session/linkCheck';
@@ -59,12 +60,22 @@ async function scan(drivers: CastDrivers) {
   if (printed.size === 0) console.error('No TVs found.');
 }
 
-function describeLink(url: string): WebVideo {
+function describeByName(url: string): WebVideo {
   const { pathname, hostname } = new URL(url);
   const title = unescape(path.posix.parse(pathname).name) || hostname;
   const mimeType = mime.getType(pathname) ?? 'video/mp4';
   const unknowns = { posterUrl: null, durationSec: null, isLive: false, segmentFormat: null };
   return { ...unknowns, title, mimeType, pageUrl: url, mediaUrl: url, mediaType: 'other' };
+}
+
+/** Only its contents say whether a stream is live and what its segments are, so the app's detection reads them. */
+async function describeLink(url: string): Promise<WebVideo> {
+  if (/^(video|audio|image)\//.test(mime.getType(new URL(url).pathname) ?? '')) return describeByName(url);
+  const { store, addDirectLink, dispose } = createPageDetection({ fetch });
+  addDirectLink(url, { typed: true });
+  while (store.getState().settling) await new Promise((changed) => store.subscribe(changed));
+  dispose();
+  return store.getState().videos[0] ?? describeByName(url);
 }
 
 /** Some renderers claim to play a dead link for ever, so the link is tested once a start drags, as in the app. */
@@ -77,7 +88,7 @@ async function giveUpOn(video: WebVideo, protocol: CastProtocol): Promise<never>
 }
 
 async function cast(drivers: CastDrivers, { url, at, to }: CastRequest) {
-  const video = describeLink(url);
+  const video = await describeLink(url);
   const device = await scanFor(Object.values(drivers), ({ name }) => !to || comparable(name) === comparable(to));
   if (!device) throw new CastError('unreachable', to ? `No TV is named "${to}".` : 'No TVs found.');
   const driver = drivers[device.protocol];
