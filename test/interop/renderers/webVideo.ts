@@ -123,12 +123,16 @@ export const scenarios = {
     if (renderer !== 'rygel') await tvShows({ title });
   },
 
-  async 'keeps a photo up, and confirms a song that follows it'({ driver, device, url, requests }) {
+  async 'keeps each photo up, and resumes a song after them'({ driver, device, url, requests, renderer }) {
     await driver.connect(device.id);
-    await loadAndConfirm(driver, url('photo.jpg'), 'image/jpeg', 0, aVideo());
-    await sleep(2_000);
-    assert.equal((await driver.getPosition()).state, 'playing');
-    assert.ok(requests.includes('GET /photo.jpg'));
+    for (const photo of ['photo.jpg?1', 'photo.jpg?2']) {
+      await loadAndConfirm(driver, url(photo), 'image/jpeg', 0, aVideo());
+      await sleep(2_000);
+      assert.equal((await driver.getPosition()).state, 'playing');
+    }
+    // Kodi takes the first photo after it starts and never fetches it.
+    assert.ok(requests.includes('GET /photo.jpg?1') || renderer === 'kodi');
+    assert.ok(requests.includes('GET /photo.jpg?2'));
     const { positionSec } = await loadAndConfirm(driver, url('song.m4a'), 'audio/mp4', 20, aVideo());
     assert.ok(from(20)(positionSec));
   },
