@@ -1,4 +1,5 @@
 import type { LoadDetails } from '../../ports/castDriver';
+import { contentFeaturesOf } from '../contentFeatures';
 import { escapeXml } from './xml';
 
 export interface Item extends LoadDetails {
@@ -8,8 +9,6 @@ export interface Item extends LoadDetails {
 
 /** DLNA's own limit. */
 const MAX_TITLE_CHARACTERS = 256;
-const STREAMING_FLAGS = '01700000'.padEnd(32, '0');
-const INTERACTIVE_FLAGS = '00F00000'.padEnd(32, '0');
 const LOOK_ALIKES: Record<string, string> = { '&': '＆', '<': '‹', '>': '›', '"': '”', "'": '’' };
 
 export const isPhoto = ({ mime }: Pick<Item, 'mime'>) => mime.startsWith('image/');
@@ -19,11 +18,7 @@ function classOf(item: Item): string {
   return item.mime.startsWith('audio/') ? 'object.item.audioItem.musicTrack' : 'object.item.videoItem';
 }
 
-/** Some TVs turn seeking off unless `OP` offers byte ranges. */
-function protocolInfoOf(item: Item): string {
-  const flags = isPhoto(item) ? INTERACTIVE_FLAGS : STREAMING_FLAGS;
-  return `http-get:*:${item.mime}:DLNA.ORG_OP=${item.isLive ? '00' : '01'};DLNA.ORG_CI=0;DLNA.ORG_FLAGS=${flags}`;
-}
+const protocolInfoOf = (item: Item) => `http-get:*:${item.mime}:${contentFeaturesOf(item)}`;
 
 /** The DIDL-Lite document that goes with a URL. Many TVs refuse a load without one. */
 export function toMetadata(item: Item): string {
