@@ -18,7 +18,7 @@ const recipes = {
   'photo.jpg': `${picture} -frames:v 1`,
 };
 
-export const mediaFile = (name) => path.resolve('.cache/interop', name);
+const mediaFile = (name) => path.resolve('.cache/interop', name);
 
 export async function makeMedia() {
   await mkdir(mediaFile(''), { recursive: true });
@@ -41,5 +41,5 @@ export async function startSite(address) {
     .use(files)
     .listen(0, address);
   await once(server, 'listening');
-  return { requests, url: (name) => `http://${address}:${server.address().port}/${name}` };
+  return { requests, mediaFile, url: (name) => `http://${address}:${server.address().port}/${name}` };
 }

@@ -166,6 +166,26 @@ describe('loading on a DLNA TV that', () =>
       },
     ],
     [
+      'is given another position while it loads',
+      { buffering: true },
+      async ({ load, driver, tv, hears }) => {
+        await load('film.m3u8', { startSec: 300 });
+        await driver.seek(100);
+        tv.setQuirks({ buffering: false });
+        await hears({ state: 'playing', positionSec: between(100, 120) });
+      },
+    ],
+    [
+      'is paused before its position has moved',
+      { frozenPosition: true },
+      async ({ load, driver, hears, shows }) => {
+        await load();
+        await shows({ state: 'playing' });
+        await driver.pause();
+        await hears({ state: 'paused' });
+      },
+    ],
+    [
       'is unplugged while it loads',
       { loadsForever: true },
       async ({ load, tv, hears }) => {
