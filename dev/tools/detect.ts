@@ -37,9 +37,10 @@ async function findingsAfter(
 }
 
 async function listPage(browser: Browser, url: string, options: Options) {
-  const findings = await findingsAfter(browser, options, (page, detection) =>
-    isDirectMediaLink(url) ? detection.addDirectLink(url, { typed: true }) : page.goto(url),
-  );
+  const findings = await findingsAfter(browser, options, (page, detection) => {
+    detection.navigated(url);
+    return isDirectMediaLink(url) ? detection.addDirectLink(url) : page.goto(url);
+  });
   console.log(JSON.stringify(findings, null, 2));
 }
 

@@ -11,6 +11,9 @@ export interface Frames {
 
 const MAX_CLUES = 500;
 
+const hasVideo = ({ clues, players, report }: FrameEvidence) =>
+  clues.length + players.length > 0 || report.hasPlayButton;
+
 export function withReport({ top, below }: Frames, frame: FrameEvidence): Frames {
   const newTop = frame.report.isTop ? frame : top;
   const isNew = !frame.report.isTop && !below.some(({ report }) => report.frame === frame.report.frame);
@@ -18,7 +21,7 @@ export function withReport({ top, below }: Frames, frame: FrameEvidence): Frames
   const { startedAt = 0, closedFrames = [] } = newTop?.report ?? {};
   // A frame older than the top one was part of the previous page.
   const alive = all.filter(({ report }) => report.startedAt >= startedAt && !closedFrames.includes(report.frame));
-  return { top: newTop, below: alive.slice(0, limits.frames) };
+  return { top: newTop, below: alive.filter(hasVideo).slice(0, limits.frames) };
 }
 
 export function mergeFrames({ top, below }: Frames): Evidence {
@@ -37,6 +40,7 @@ export function mergeFrames({ top, below }: Frames): Evidence {
     players: inOrder.flatMap(({ players }) => players).slice(0, limits.players * 2),
     top: top?.setting ?? { isTop: true },
     embeds: new Map(below.map(embedOf)),
+    hasPlayButton: frames.some(({ report }) => report.hasPlayButton),
     screenWidth: top?.report.width ?? 0,
   };
 }

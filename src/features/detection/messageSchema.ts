@@ -68,6 +68,7 @@ const messageSchema = z.discriminatedUnion('kind', [
     heading: line,
     logo: line,
     meta: pairs,
+    hasPlayButton: flag,
     players: list(player, limits.players),
     tags: list(tag, limits.tags),
     embeds: list(z.object({ ...surroundings, url }), limits.frames),

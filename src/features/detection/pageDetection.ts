@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DetectorMessage } from '../../injected/detector/messages';
 import type { Fetch } from '../../ports/fetch';
 import { isSameLink } from '../../shared/sameLink';
+import { withoutQuery } from '../../shared/videoFormats';
 import type { Findings } from './findings';
 import { mergeFrames, withReport, type Frames } from './frames';
 import { createInbox } from './inbox';
@@ -26,8 +27,8 @@ export interface PageDetection {
   receive(rawMessage: string): void;
   /** The page view's top URL, on every navigation event. */
   navigated(url: string): void;
-  /** A video's own address, which is listed first. One that the viewer `typed` belongs to no page. */
-  addDirectLink(url: string, options?: { typed: boolean }): void;
+  /** A video's own address, typed or tapped. It is listed first. */
+  addDirectLink(url: string): void;
   /** Whether the viewer has just tapped a link to this URL, in any frame. */
   wasTapped(url: string): boolean;
   dispose(): void;
@@ -49,7 +50,7 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
   const texts = new Map<string, TextReading>();
   let frames = noFrames;
   let visited: string[] = [];
-  let direct: { url: string; typed: boolean } | undefined;
+  let directLinks: Clue[] = [];
   let tap = { url: '', at: 0 };
   let rest: ReturnType<typeof setTimeout> | undefined;
   let isDue = false;
@@ -69,29 +70,17 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
 
   function leavePage() {
     links.leavePage();
-    direct = undefined;
+    directLinks = [];
   }
 
   function publish() {
     const framesUrl = pageUrlFor(frames.top?.report.address, visited);
     const pageUrl = framesUrl ?? visited[0] ?? '';
     const evidence = mergeFrames(framesUrl === undefined ? noFrames : frames);
-    const given: Clue[] = direct ? [{ url: direct.url, via: 'direct', setting: { isTop: true } }] : [];
-    const { unread, videos, ...verdict } = listVideos(
-      { ...evidence, clues: [...given, ...evidence.clues] },
-      links.factsOf,
-      pageUrl,
-    );
-    const pageOf = (url: string) => (url === direct?.url && (direct.typed || !webUrl(pageUrl)) ? url : pageUrl);
-    const directVariants = (direct && links.factsOf(direct.url)?.variants) ?? [];
-    for (const url of unread) {
-      links.want(url, pageOf(direct && directVariants.includes(url) ? direct.url : url));
-    }
-    const findings = {
-      ...verdict,
-      videos: videos.map((video) => ({ ...video, pageUrl: pageOf(video.mediaUrl) })),
-      settling: links.isBusy(),
-    };
+    const clues = [...directLinks, ...evidence.clues];
+    const { unread, ...listing } = listVideos({ ...evidence, clues }, links.factsOf, pageUrl);
+    for (const url of unread) links.want(url, pageUrl);
+    const findings = { ...listing, settling: links.isBusy() };
     if (!isEqual(findings, store.getState())) store.setState(findings);
   }
 
@@ -119,14 +108,14 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
     navigated(url) {
       const next = withVisit(visited, url);
       if (next === visited) return;
-      if (webUrl(url) !== webUrl(visited[0])) leavePage();
+      if (withoutQuery(url) !== withoutQuery(visited[0] ?? '')) leavePage();
       visited = next;
       publish();
     },
-    addDirectLink(link, { typed } = { typed: false }) {
+    addDirectLink(link) {
       const url = webUrl(link);
       if (!url) return;
-      direct = { url, typed };
+      directLinks = [{ url, via: 'direct', setting: { isTop: true } }];
       publish();
     },
     wasTapped(url) {

@@ -61,7 +61,11 @@ export function detect(frame: Frame, guardian?: Guardian) {
   function report(view: View) {
     const { id, startedAt, sent } = life;
     // Most frames are adverts and widgets, of which the app need never hear.
-    if (!isTop && !sent && !(view.players[0] ?? view.tags[0] ?? view.requests[0] ?? view.texts[0] ?? view.meta[0]))
+    if (
+      !isTop &&
+      !sent &&
+      !(view.players[0] ?? view.tags[0] ?? view.requests[0] ?? view.texts[0] ?? view.hasPlayButton)
+    )
       return;
     const place = { address: absolute(frame.location.href), base: absolute(document.baseURI) };
     const message = { frame: id, isTop, ...place, startedAt, width: frame.innerWidth, closedFrames, ...view };

@@ -7,7 +7,7 @@ const MAX_SELECTORS = 100;
 const MANY_NODES = 8;
 
 const telltale = new RegExp(
-  `<(video|source|iframe|script|meta|title|h1|[a-z]\\w*-[\\w-]*)[ >]| (?:itemprop="contentUrl|([a-z][\\w-]*)="[^"]*?(?:${VIDEO_HINT}))`,
+  `<(video|source|iframe|script|meta|title|h1|button|[a-z]\\w*-[\\w-]*)[ >]| ([a-z][\\w-]*)="[^"]*?(?:${VIDEO_HINT}|\\b(play|contentUrl)\\b)`,
   'gi',
 );
 const watchedChanges = {
@@ -24,8 +24,9 @@ type Root = Element | ShadowRoot;
  */
 function selectorFor(root: Root): string {
   const selectors = new Set<string>();
-  for (const [, tag, attribute] of ('outerHTML' in root ? root.outerHTML : root.innerHTML).matchAll(telltale)) {
-    if (selectors.size < MAX_SELECTORS || !tag?.includes('-')) selectors.add(tag ?? `[${attribute ?? 'itemprop'}]`);
+  for (const [, tag, attribute, word] of ('outerHTML' in root ? root.outerHTML : root.innerHTML).matchAll(telltale)) {
+    if (selectors.size < MAX_SELECTORS || !tag?.includes('-'))
+      selectors.add(tag ?? `[${attribute}${word ? `*=${word}` : ''}]`);
   }
   return [...selectors].join();
 }

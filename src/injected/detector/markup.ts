@@ -29,6 +29,10 @@ export function tagOf(element: Element): Tag | undefined {
   };
 }
 
+/** Many players are only a picture and a button until they are tapped. */
+export const isPlayButton = (element: Element) =>
+  element.matches('button,[role=button],[class*=play]') && /\bplay\b/i.test(element.outerHTML.slice(0, 500));
+
 /** Reads what the page says about itself. */
 export function createHeadReader(document: Document, routes: Routes) {
   const headings = document.getElementsByTagName('h1');

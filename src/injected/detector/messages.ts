@@ -98,6 +98,7 @@ export interface View {
   heading?: string;
   logo?: string;
   meta: Pair[];
+  hasPlayButton?: boolean;
   players: Player[];
   tags: Tag[];
   embeds: Embed[];

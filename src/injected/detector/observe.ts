@@ -1,7 +1,7 @@
 import type { Post } from './bridge';
 import { watchElements } from './elements';
 import type { Frame } from './hooks';
-import { createHeadReader, tagOf } from './markup';
+import { createHeadReader, isPlayButton, tagOf } from './markup';
 import { limits, type Embed, type Tag, type View } from './messages';
 import { createPlayers } from './players';
 import { createReplyReader } from './replies';
@@ -30,6 +30,7 @@ function fitting<Item>(items: Item[]): Item[] {
 export function observe(frame: Frame, post: Post, { changed, wake, foundFrame }: Listeners) {
   const explained = new Set<string>();
   const iframes = new Set<HTMLIFrameElement>();
+  const playButtons = new Set<Element>();
   const tags = new Map<Element, Tag>();
   const scripts = new WeakMap<Element, string>();
   const routes = watchRoutes(frame, changed);
@@ -52,6 +53,7 @@ export function observe(frame: Frame, post: Post, { changed, wake, foundFrame }:
       iframes.add(element);
       foundFrame(element);
     }
+    if (playButtons.size < limits.players && isPlayButton(element) && playButtons.add(element)) changed();
     const tag = (tags.size < limits.tags || tags.has(element)) && tagOf(element);
     if (tag) tags.set(element, tag);
     if (tag || tags.delete(element) || element.matches('title,h1,meta,iframe')) changed();
@@ -70,7 +72,7 @@ export function observe(frame: Frame, post: Post, { changed, wake, foundFrame }:
     pause: players.pause,
     catchUp() {
       routes.check();
-      for (const kept of [iframes, tags, traffic.texts] as (Set<unknown> | Map<unknown, unknown>)[]) {
+      for (const kept of [iframes, playButtons, tags, traffic.texts] as (Set<unknown> | Map<unknown, unknown>)[]) {
         for (const key of kept.keys()) if ((key as Partial<Node>).isConnected === false && kept.delete(key)) changed();
       }
       searchChanges();
@@ -83,6 +85,7 @@ export function observe(frame: Frame, post: Post, { changed, wake, foundFrame }:
       const requests = [...traffic.requests.values()].filter(({ at }) => routes.isCurrent(at) || feedsPlayer(at));
       return {
         ...readHead(),
+        hasPlayButton: [...playButtons].some((button) => button.getClientRects()[0]),
         players: fitting(playersNow),
         tags: fitting([...tags.values()]),
         embeds: fitting([...iframes].slice(0, limits.frames).flatMap(embedOf)),

@@ -110,11 +110,14 @@ function watchTimings(frame: Frame, traffic: Traffic, isExplained: (url: string)
 
 /** `explained` holds the URLs of which more is known than resource timing could tell. */
 export function watchRequests(frame: Frame, traffic: Traffic, explained: Set<string>, read: (reply: Reply) => unknown) {
+  let requestedAt = 0;
   const begin: Begin = (link) => {
     const url = absolute(link, frame.document.baseURI);
     if (!url) return undefined;
     remember(explained, url);
-    return { url, requestedAt: Date.now() };
+    // Requests within one millisecond keep their order.
+    requestedAt = Math.max(Date.now(), requestedAt + 0.01);
+    return { url, requestedAt };
   };
   watchFetch(frame, begin, quietly(read));
   watchXhr(frame, begin, quietly(read));

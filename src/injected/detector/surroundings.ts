@@ -28,6 +28,7 @@ function headingBefore(element: Element): Element | undefined {
 }
 
 function headingOf(wrapper: Element) {
+  if (wrapper.matches('tr')) return tidy(wrapper.firstElementChild?.textContent);
   const isCard = wrapper.childElementCount <= MAX_SIBLINGS;
   return tidy(((isCard && wrapper.querySelector(HEADING)) || headingBefore(wrapper))?.textContent);
 }

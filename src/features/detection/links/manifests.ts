@@ -1,6 +1,7 @@
 import { attempt, compact, sumBy, uniq } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { Parser, type Manifest } from 'm3u8-parser';
+import { limits } from '../../../injected/detector/messages';
 import { DASH, HLS, numberless, withoutQuery } from '../../../shared/videoFormats';
 import { secondsOfIsoDuration } from '../isoDuration';
 import { webUrl } from './urls';
@@ -24,6 +25,7 @@ export interface LinkFacts {
   partShapes?: string[];
 }
 
+const MAX_LINES = 20_000;
 const MAX_CHILDREN = 100;
 const MAX_SHAPES = 20;
 const VIDEO_CODEC = /avc|hvc|hev|dvh|dva|vp0?[89]|av01|mp4v/i;
@@ -81,10 +83,14 @@ function mediaFacts({ segments, endList, playlistType }: Manifest, url: string, 
 
 function readHls(text: string, url: string, isWhole: boolean): LinkFacts {
   const parser = new Parser({ uri: url });
-  parser.push(text);
+  const lines = text.split('\n', MAX_LINES);
+  // Given all at once, the parser copies the rest of the text after each line.
+  for (const line of lines) parser.push(`${line.slice(0, limits.url)}\n`);
   parser.end();
   const { manifest } = parser;
-  const facts = manifest.playlists?.length ? masterFacts(manifest, url) : mediaFacts(manifest, url, isWhole);
+  const facts = manifest.playlists?.length
+    ? masterFacts(manifest, url)
+    : mediaFacts(manifest, url, isWhole && lines.length < MAX_LINES);
   return { ...facts, format: HLS, isProtected: hasDrmKey(text) };
 }
 

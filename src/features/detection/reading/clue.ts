@@ -56,5 +56,6 @@ export interface Evidence {
   top: Setting;
   /** What the page around each frame says about it. */
   embeds: Map<Setting, Description>;
+  hasPlayButton: boolean;
   screenWidth: number;
 }

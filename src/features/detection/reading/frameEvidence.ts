@@ -4,7 +4,7 @@ import type { Clue, DescribedPlayer, Mention, Setting } from './clue';
 import { attributeMentions, describe, socialMentions, tagMentions, valueOf } from './markup';
 import type { TextReading } from './mentions';
 import { webUrl } from '../links/urls';
-import { heightOfLabel, plainLine } from './words';
+import { heightOfLabel, plainLine, roleOfName } from './words';
 
 export interface FrameEvidence {
   report: FrameReport;
@@ -31,7 +31,8 @@ function settingOf({ isTop, title, heading, logo, meta, base }: FrameReport, vid
 
 function describePlayer(player: Player, setting: Setting): DescribedPlayer {
   const around = describe(player);
-  const isDecoration = !player.controls && player.muted && (player.loop || player.markers.includes('<a>'));
+  const isMarked = player.markers.split(' ').some((name) => name === '<a>' || roleOfName(name) === 'preview');
+  const isDecoration = !player.controls && player.muted && (player.loop || isMarked);
   return { ...player, ...around, setting, role: isDecoration && around.role !== 'advert' ? 'preview' : around.role };
 }
 

@@ -16,9 +16,12 @@ export interface Literal {
 
 const MAX_FIELDS = 60;
 
+const COMMENT = /\/\*[^]*?(?:\*\/|$)|\/\/.*/;
+const PATTERN = /(?=\/)(?<=(?:[(,=:[!&|?{;]|return) ?)\/(?:[^/\\\n[]|\\.|\[(?:[^\]\\\n]|\\.){0,100}\]){1,200}\/|\\./;
 // Closing quotes are optional, so that broken input is still read in one pass.
-const TOKEN =
-  /\/\*[^]*?(?:\*\/|$)|\/\/.*|\\.|"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\\\n]*(?:\\.[^'\\\n]*)*'?|`[^`]*`?|[\w$.]+|[{}[\]:=,;+?)]/g;
+const STRING = /"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|'[^'\\\n]*(?:\\.[^'\\\n]*)*'?|`[^`]*`?/;
+const WORD_OR_SIGN = /[\w$.]+|[{}[\]:=,;+?)]/;
+const TOKEN = new RegExp([COMMENT, PATTERN, STRING, WORD_OR_SIGN].map(({ source }) => source).join('|'), 'g');
 
 const unquote = (token: string) =>
   token

@@ -1,5 +1,6 @@
-import { secondsOfIsoDuration } from '../isoDuration';
+import { limits } from '../../../injected/detector/messages';
 import { formatOfPath, formatOfType, videoExtensions } from '../../../shared/videoFormats';
+import { secondsOfIsoDuration } from '../isoDuration';
 import { webUrl } from '../links/urls';
 import type { Mention, Role } from './clue';
 import { fieldOf, literalsOf, type Literal, type Scope } from './literals';
@@ -106,7 +107,7 @@ function mentionsAmong(literals: Literal[], base: string | undefined, nesting = 
   const mentions: Mention[] = [];
   for (const literal of literals) {
     const { value } = literal;
-    const mention = /[./]/.test(value) && mentionOf(literal, base);
+    const mention = value.length <= limits.url && /[./]/.test(value) && mentionOf(literal, base);
     if (mention) mentions.push(mention);
     else if (nesting < MAX_NESTING && /["']/.test(value) && NESTED_LINK.test(value)) {
       mentions.push(...mentionsAmong(literalsOf(value), base, nesting + 1));

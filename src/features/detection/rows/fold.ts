@@ -1,8 +1,8 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 import { formatOfPath, isStreamFormat, numberless, withoutQuery } from '../../../shared/videoFormats';
 import type { LinkFacts } from '../links/manifests';
 import type { Clue, DescribedPlayer } from '../reading/clue';
-import { exactKey, familyKey, unsignedKey } from './sameVideo';
+import { exactKey, familyKey, isRequestFor } from './sameVideo';
 
 export type FactsOf = (url: string) => LinkFacts | undefined;
 
@@ -35,6 +35,8 @@ function gather<Item, Key>(items: Item[], keysOf: (item: Item) => Key[]): Map<Ke
   return groups;
 }
 
+const childrenOf = ({ facts }: Link) => [...(facts?.variants ?? []), ...(facts?.renditions ?? [])];
+
 function linksOf(clues: Clue[], factsOf: FactsOf): Link[] {
   const links = [...gather(clues, ({ url }) => [url])].map(([url, own]): Link => {
     const facts = factsOf(url);
@@ -42,7 +44,7 @@ function linksOf(clues: Clue[], factsOf: FactsOf): Link[] {
     const format = facts?.format ?? received ?? formatOfPath(url) ?? own.find((clue) => clue.format)?.format;
     return { url, clues: own, facts, format, isChild: false };
   });
-  const playlists = links.flatMap(({ url, facts }) => [url, ...(facts?.variants ?? []), ...(facts?.renditions ?? [])]);
+  const playlists = links.flatMap((link) => [link.url, ...childrenOf(link)]);
   const shapes = uniq(playlists.flatMap((url) => factsOf(url)?.partShapes ?? []));
   const isSegment = ({ url, format, clues: own }: Link) => {
     const shape = numberless(url);
@@ -51,14 +53,13 @@ function linksOf(clues: Clue[], factsOf: FactsOf): Link[] {
   return links.filter((link) => !isSegment(link) && link.clues.some(({ stale }) => !stale));
 }
 
-/** Each master with the playlists that it names. Players often add a token to those. */
+/** Each master, followed by the playlists that it names. */
 function masterFamilies(links: Link[]): Link[][] {
-  const byKey = gather(links, ({ url }) => [unsignedKey(url), withoutQuery(url)]);
-  return links.map((master) => {
-    const named = [...(master.facts?.variants ?? []), ...(master.facts?.renditions ?? [])];
-    const keys = named.flatMap((url) => (url.includes('?') ? [unsignedKey(url)] : [url]));
-    return [master, ...keys.flatMap((key) => byKey.get(key) ?? []).filter(({ facts }) => !facts?.variants)];
-  });
+  const [masters, others] = partition(links, ({ facts }) => !!facts?.variants);
+  const byPath = gather(others, ({ url }) => [withoutQuery(url)]);
+  const seenAs = (named: string) =>
+    byPath.get(withoutQuery(named))?.filter(({ url }) => isRequestFor(url, named)) ?? [];
+  return masters.map((master) => [master, ...childrenOf(master).flatMap(seenAs)]);
 }
 
 /** Whether the page itself treats them as different videos. */

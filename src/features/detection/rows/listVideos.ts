@@ -62,9 +62,9 @@ export function listVideos(
 ): Omit<Findings, 'settling'> & { unread: string[] } {
   const candidates = fold(evidence.clues, factsOf).flatMap((candidate) => withDetails(candidate, factsOf));
   const { videos, unexplained } = explainScriptedPlayers(candidates, evidence.players);
-  const [locked, open] = partition(rank(videos, evidence), isLocked);
-  const listed = open.slice(0, MAX_ROWS);
-  const titles = titlesOf(listed, evidence, pageUrl);
+  const ranked = rank(videos, evidence).slice(0, MAX_ROWS);
+  const [locked, listed] = partition(ranked, isLocked);
+  const titles = titlesOf(ranked, evidence, pageUrl);
 
   const isWanted = (video: Video) =>
     listed.length === 0 || presentPlayers(video).length > 0 || video.clues.some(isTraffic);
@@ -72,9 +72,11 @@ export function listVideos(
   const hasBlob = unexplained.some((player) => player.loaded && isForViewing(player));
   const mainPoster = listed[0]?.clues.map(({ setting }) => setting.poster).find(Boolean) ?? evidence.top.poster;
   return {
-    videos: listed.map((video, index) => rowOf(video, titles[index] ?? '', pageUrl, index ? undefined : mainPoster)),
+    videos: listed.map((video, index) =>
+      rowOf(video, titles[ranked.indexOf(video)] ?? '', pageUrl, index ? undefined : mainPoster),
+    ),
     uncastable: (hasDrm && 'drm') || (hasBlob && 'blob') || null,
-    hasPlayer: evidence.players.some(isForViewing),
+    hasPlayer: evidence.hasPlayButton || evidence.players.some(isForViewing),
     unread: listed.slice(0, READ_AHEAD).flatMap(unreadUrls),
   };
 }

@@ -4,7 +4,7 @@ import type { Clue, DescribedPlayer, Evidence, Role } from '../reading/clue';
 import type { Video } from './details';
 import { isTraffic } from './fold';
 
-export type RankedVideo = Video & { role?: Role };
+export type RankedVideo = Video & { role?: Role; isSecondary: boolean };
 
 const LONGEST_BREAK_SEC = 60;
 const LONGEST_ADVERT_SEC = 180;
@@ -31,8 +31,9 @@ const isSeen = (video: Video, via: Clue['via']) => video.clues.some((clue) => cl
 
 /** A short clip that shares its frame with a far longer video, which it came before, after or in the middle of. */
 function isBreakIn(clip: Video, feature: Video): boolean {
+  if (clip.players.length === 0) return false;
   const seconds = durationOf(clip) ?? Infinity;
-  if (seconds > LONGEST_BREAK_SEC || clip.players.length === 0 || isSeen(clip, 'metadata')) return false;
+  if (seconds > LONGEST_BREAK_SEC || isSeen(clip, 'metadata')) return false;
   const isFarLonger = isLive(feature) || (durationOf(feature) ?? 0) >= seconds * 3;
   const takesTurns = (one: DescribedPlayer) =>
     feature.players.some((other) => one.setting === other.setting && !other.role && (one.former || other.former));
@@ -75,16 +76,24 @@ function isLeftBehind(video: Video, all: Video[]) {
   return !isInterrupted && video.clues.every((clue) => clue.player ?? (clue.stale || isTraffic(clue)));
 }
 
+/** An advert or a preview that is not even on screen. */
+function isClutter(video: Video, role: Role | undefined, hasMain: boolean) {
+  if (presentPlayers(video).length > 0 || isSeen(video, 'metadata')) return false;
+  return role === 'advert' ? hasMain || !isSeen(video, 'link') : role === 'preview' && hasMain;
+}
+
+/** Whether it can be the main video of a page that has no better one. */
+const canLead = (video: Video, role: Role) =>
+  role === 'extra' || (role === 'preview' && (isLive(video) || (durationOf(video) ?? 0) > LONGEST_BREAK_SEC));
+
 /** The videos worth listing, the main one first and adverts last. */
 export function rank(videos: Video[], evidence: Evidence): RankedVideo[] {
   const present = videos
     .filter((video) => !isLeftBehind(video, videos))
     .map((video) => ({ ...video, role: roleOf(video, videos, evidence), score: scoreOf(video, evidence.screenWidth) }));
   const hasMain = present.some(({ role }) => !role);
-  const isClutter = (video: RankedVideo) =>
-    presentPlayers(video).length === 0 &&
-    !isSeen(video, 'metadata') &&
-    (video.role === 'advert' ? hasMain || !isSeen(video, 'link') : video.role === 'preview' && hasMain);
-  const listed = present.filter((video) => !isClutter(video));
+  const listed = present
+    .filter((video) => !isClutter(video, video.role, hasMain))
+    .map((video) => ({ ...video, isSecondary: !!video.role && (hasMain || !canLead(video, video.role)) }));
   return orderBy(listed, [({ role }) => roleOrder.indexOf(role), 'score'], ['asc', 'desc']);
 }

@@ -23,7 +23,7 @@ export function exactKey(url: string): string {
 }
 
 /** Equal for URLs that differ only in their signature. A path that names no file leaves the query to tell. */
-export function unsignedKey(url: string): string {
+function unsignedKey(url: string): string {
   if (!formatOfPath(url)) return exactKey(url);
   const { path, query } = without(url, INCIDENTAL, SIGNING);
   return `${path}?${query}`;
@@ -36,6 +36,13 @@ export function familyKey(url: string): string {
     /^(\/\/[^/]*)([^?]*)/,
     (_, host: string, path: string) => host + path.replace(QUALITY, '').replace(/\.\w+$/, ''),
   );
+}
+
+/** Whether `requested` is the URL `named`, to which a player may have added parameters or a fresh signature. */
+export function isRequestFor(requested: string, named: string): boolean {
+  const parametersOf = (url: string) => unsignedKey(url).split(/[?&]/);
+  const given = parametersOf(requested);
+  return parametersOf(named).every((parameter) => !parameter || given.includes(parameter));
 }
 
 export const heightInName = (url: string) =>

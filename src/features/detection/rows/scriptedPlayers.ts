@@ -5,6 +5,8 @@ import type { Video } from './details';
 import { isTraffic } from './fold';
 
 const SAME_LENGTH_SEC = 2;
+/** Players that start within this of each other are told apart by the order of their requests. */
+const SAME_MOMENT_MS = 700;
 
 /** How well a video explains a player that shows only a blob, or undefined if it cannot. */
 function fitOf(player: DescribedPlayer, video: Video) {
@@ -18,7 +20,14 @@ function fitOf(player: DescribedPlayer, video: Video) {
   if (isOtherLength || (times.length === 0 && !isSameLength)) return undefined;
   const doubts = [!isProtected !== !player.encrypted, !isSameLength, !isStreamFormat(video.link.format)];
   const delay = Math.min(Number.MAX_VALUE, ...times.map((at) => Math.abs(at - player.since)));
-  return { player, video, doubts: compact(doubts).length, delay };
+  return {
+    player,
+    video,
+    doubts: compact(doubts).length,
+    delay: Math.max(delay, SAME_MOMENT_MS),
+    since: player.since,
+    at: times[0],
+  };
 }
 
 /** Gives each blob player to the video that most likely feeds it, and returns the players that nothing explains. */
@@ -29,7 +38,7 @@ export function explainScriptedPlayers(videos: Video[], players: DescribedPlayer
     (video) => video.players.every(({ scripted }) => scripted) || isStreamFormat(video.link.format),
   );
   const fits = compact(open.flatMap((player) => feeds.map((video) => fitOf(player, video))));
-  const ranked = sortBy(fits, ['doubts', 'delay']);
+  const ranked = sortBy(fits, ['doubts', 'delay', 'since', 'at']);
 
   const videoOf = new Map<DescribedPlayer, Video>();
   const taken = new Set<Video>();
