@@ -2,12 +2,14 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { limits, type DetectorMessage } from '../../injected/detector/messages';
 import { videoFormats } from '../../shared/videoFormats';
+import { webUrl } from './links/urls';
 
 const id = z.string().max(40);
 const url = z
   .string()
   .max(limits.url)
-  .regex(/^https?:\/\/[\w[][!-~]*$/);
+  .regex(/^https?:\/\/[\w[][!-~]*$/)
+  .refine((link) => webUrl(link) !== undefined);
 const time = z.number().nonnegative();
 /** A detail that is wrong is left out, and the rest still counts. */
 const optional = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);

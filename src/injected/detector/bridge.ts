@@ -1,4 +1,4 @@
-import { listen, type Frame } from './hooks';
+import { quietly, type Frame } from './hooks';
 import { limits, PAUSE_REQUEST, TOPIC_KEY, type DetectorMessage } from './messages';
 
 interface Port {
@@ -23,6 +23,8 @@ export const newId = () => crypto.getRandomValues(new Uint32Array(2)).join('');
 export const senderFor =
   (frame: Frame & Bridges): Send =>
   (text) => {
+    // A frame that its parent wrote shows the parent's address, though the web view may know none for it.
+    if (frame.frameElement) return senderFor(frame.parent as Frame)(text);
     if (!/^https?:/.test(frame.location.href)) {
       // The iOS web view cannot take a message from a frame that has no URL.
       if (frame.parent !== frame) frame.parent.postMessage(RELAY + text, '*');
@@ -57,7 +59,7 @@ export function joinFrames(frame: Frame, send: Send, on: { pause(): void; joined
     on.joined();
   }
 
-  listen(frame, 'message', (event: MessageEvent<unknown>) => {
+  const hear = quietly((event: MessageEvent<unknown>) => {
     const { data, source } = event;
     if (typeof data !== 'string' || !data.startsWith('sofabeam:')) return;
     event.stopImmediatePropagation();
@@ -68,7 +70,12 @@ export function joinFrames(frame: Frame, send: Send, on: { pause(): void; joined
     for (const other of below.keys()) if (other !== frame) other.postMessage(PAUSE_REQUEST, '*');
   });
 
+  const keepListening = () => frame.addEventListener('message', hear, true);
+  keepListening();
+
   return {
+    /** `document.open()` drops every listener. */
+    keepListening,
     admit,
     announce: (id: string) => frame.top?.postMessage(FRAME + id, '*'),
     hasFrames: () => below.size > 0,

@@ -82,6 +82,7 @@ export function detect(frame: Frame, guardian?: Guardian) {
     quietly(watcher.catchUp)();
     isAwake = false;
     if (isHidden || frame.document !== document) return;
+    frames.keepListening();
     clearTimeout(frameCheck);
     if (frames.hasFrames()) frameCheck = later(wake, FRAME_CHECK_MS);
     if (!isStale && closedFrames === frames.closed()) return;

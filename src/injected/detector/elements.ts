@@ -1,8 +1,11 @@
 import { after, listen, quietly, type Frame } from './hooks';
 import { VIDEO_HINT } from './text';
 
-/** How many elements are searched for shadow roots that no script attached, or that came before the detector. */
-const MAX_SHADOW_SEARCH = 3_000;
+/** How many elements get a full search between one tap or quiet spell and the next. The rest get the quick one. */
+const ALLOWANCE = 6_000;
+const QUIET_MS = 1_000;
+// Browsers answer several single selectors much faster than one list.
+const QUICK_SEARCH = ['video', 'iframe', 'script', 'a[href*=".m" i]'];
 const MAX_SELECTORS = 100;
 const MANY_NODES = 8;
 
@@ -40,18 +43,30 @@ export function watchElements(frame: Frame, inspect: (element: Element) => void,
   const watchedRoots = new WeakSet<Node>();
   const added = new Set<Root>();
   const altered = new Set<Element>();
+  let allowance = ALLOWANCE;
+  let changedAt = 0;
+  let searchedAt = 0;
+
+  function add(root: Element) {
+    if (allowance > 0 || QUICK_SEARCH.some((quick) => root.querySelector(quick) ?? root.matches(quick)))
+      added.add(root);
+  }
 
   function note({ target, addedNodes, attributeName }: MutationRecord) {
     const parent = target as Element;
     if (attributeName || /^(script|title|h1|video)$/.test(parent.localName)) altered.add(parent);
-    else if (addedNodes.length > MANY_NODES && addedNodes.length * 2 > parent.childElementCount) added.add(parent);
-    else for (const node of addedNodes) if (node.nodeType === node.ELEMENT_NODE) added.add(node as Element);
+    else if (addedNodes.length > MANY_NODES && addedNodes.length * 2 > parent.childElementCount) add(parent);
+    else for (const node of addedNodes) if (node.nodeType === node.ELEMENT_NODE) add(node as Element);
   }
 
   const observer = new frame.MutationObserver(
     quietly((records) => {
+      const now = Date.now();
+      if (now - changedAt > QUIET_MS) allowance = ALLOWANCE;
+      changedAt = now;
       records.forEach(note);
-      wake();
+      // Now and then in any case, to notice what was removed.
+      if (added.size + altered.size > 0 || allowance > 0 || now - searchedAt > QUIET_MS) wake();
     }),
   );
 
@@ -74,18 +89,29 @@ export function watchElements(frame: Frame, inspect: (element: Element) => void,
   }
 
   function search(root: Root) {
+    const size = ('getElementsByTagName' in root ? root.getElementsByTagName('*') : root.children).length;
+    const isTooBig = size > Math.max(allowance, MANY_NODES);
+    if (isTooBig && allowance > 0 && root.childElementCount <= MANY_NODES * 2) {
+      // Usually one long list makes a page big, and the parts around it still get their full search.
+      for (const child of root.children) search(child);
+      return;
+    }
+    allowance -= size;
+    for (const selector of (isTooBig ? QUICK_SEARCH : [selectorFor(root)]).filter(Boolean)) {
+      if ('matches' in root && root.matches(selector)) visit(root);
+      root.querySelectorAll(selector).forEach(quietly(visit));
+    }
+  }
+
+  function searchOutermost(root: Root) {
     for (let above = root.parentNode; above; above = above.parentNode) if (added.has(above as Root)) return;
-    const selector = (root.isConnected || 'mode' in root) && selectorFor(root);
-    if (!selector) return;
-    if ('matches' in root && root.matches(selector)) visit(root);
-    root.querySelectorAll(selector).forEach(quietly(visit));
+    if (root.isConnected || 'mode' in root) search(root);
   }
 
   function searchParsed() {
-    const walker = document.createTreeWalker(document, NodeFilter.SHOW_ELEMENT);
-    for (let count = 0; count < MAX_SHADOW_SEARCH && walker.nextNode(); count++) {
-      watch((walker.currentNode as Element).shadowRoot);
-    }
+    // No hook sees a shadow root that the parser made, or that came before the detector.
+    const all = document.getElementsByTagName('*');
+    if (allowance > 0 && !all[ALLOWANCE]) for (const element of all) watch(element.shadowRoot);
     // The parser adds to a long script without a word to observers.
     for (const script of document.scripts) altered.add(script);
     wake();
@@ -93,12 +119,14 @@ export function watchElements(frame: Frame, inspect: (element: Element) => void,
 
   after(frame.Element.prototype, 'attachShadow', (_host, _args, root) => watch(root as ShadowRoot));
   after(frame.HTMLMediaElement.prototype, 'play', inspect);
+  listen(frame, 'click', () => (allowance = ALLOWANCE));
   watch(document);
   if (document.readyState === 'loading') listen(document, 'DOMContentLoaded', searchParsed);
   else searchParsed();
 
   return () => {
-    added.forEach(quietly(search));
+    searchedAt = Date.now();
+    added.forEach(quietly(searchOutermost));
     added.clear();
     altered.forEach(quietly(visit));
     altered.clear();

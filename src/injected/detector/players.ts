@@ -56,7 +56,7 @@ function look(video: HTMLVideoElement, { since, encrypted }: Watch, failed: Weak
   };
 }
 
-export type Players = ReturnType<typeof createPlayers>;
+const comesAfter = (one: Node, other: Node) => one.compareDocumentPosition(other) & Node.DOCUMENT_POSITION_PRECEDING;
 
 /** Follows the frame's video elements. Their URLs go into `explained`. */
 export function createPlayers(routes: Routes, explained: Set<string>, changed: () => void) {
@@ -117,9 +117,10 @@ export function createPlayers(routes: Routes, explained: Set<string>, changed: (
     hasLeavers: () => [...watched].some(([video, { wasOnPage }]) => wasOnPage && !video.isConnected),
     pause: () => watched.forEach((_, video) => video.pause()),
     all(): Player[] {
-      const players = [...watched.keys()].flatMap(current);
-      // Where a page has more than fit in a report, the loops give way.
-      players.sort((one, other) => Number(one.loop) - Number(other.loop));
+      // In page order, but where there are more than fit in a report, the loops give way.
+      const players = [...watched.keys()]
+        .sort((one, other) => Number(one.loop) - Number(other.loop) || (comesAfter(one, other) ? 1 : -1))
+        .flatMap(current);
       return [...players, ...formers.filter(({ since }) => routes.isCurrent(since))].slice(0, limits.players);
     },
   };

@@ -37,7 +37,7 @@ function rowOf(video: RankedVideo, title: string, pageUrl: string, pagePoster: s
     isLive: isLive(video),
     segmentFormat: facts.segmentFormat ?? null,
     height: upTo(TALLEST_PICTURE, facts.height ?? players.find(({ height }) => height)?.height),
-    isSecondary: !!video.role,
+    isSecondary: video.isSecondary,
     alsoAt: uniq(compact(addresses)).filter((url) => url !== link.url),
   };
 }

@@ -95,5 +95,6 @@ export function rank(videos: Video[], evidence: Evidence): RankedVideo[] {
   const listed = present
     .filter((video) => !isClutter(video, video.role, hasMain))
     .map((video) => ({ ...video, isSecondary: !!video.role && (hasMain || !canLead(video, video.role)) }));
-  return orderBy(listed, [({ role }) => roleOrder.indexOf(role), 'score'], ['asc', 'desc']);
+  const placeOf = ({ players }: Video) => evidence.players.findIndex((player) => players.includes(player));
+  return orderBy(listed, [({ role }) => roleOrder.indexOf(role), 'score', placeOf], ['asc', 'desc', 'asc']);
 }
