@@ -45,7 +45,7 @@ async function listPage(browser: Browser, url: string, options: Options) {
 }
 
 async function scoreFolder(browser: Browser, folder: string, options: Options) {
-  const { cases: all, start, score } = await openCaseFolder(path.resolve(process.env.INIT_CWD ?? '', folder));
+  const { cases: all, start, score } = await openCaseFolder(path.resolve(String(process.env.INIT_CWD ?? ''), folder));
   const cases = all.filter(({ id }) => options.only?.split(',').includes(id) ?? true);
   if (cases.length === 0) throw new Error(`${folder} has no such case.`);
   const site = await start();

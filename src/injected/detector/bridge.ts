@@ -7,7 +7,7 @@ interface Port {
 
 interface Bridges {
   ReactNativeWebView?: Port;
-  webkit?: { messageHandlers?: { ReactNativeWebView?: Port } };
+  webkit?: { messageHandlers: { ReactNativeWebView?: Port } };
 }
 
 /** Both say whether there was anything to post to. */
@@ -30,9 +30,7 @@ export const senderFor =
       if (frame.parent !== frame) frame.parent.postMessage(RELAY + text, '*');
       return true;
     }
-    const port = frame.ReactNativeWebView?.postMessage
-      ? frame.ReactNativeWebView
-      : frame.webkit?.messageHandlers?.ReactNativeWebView;
+    const port = frame.ReactNativeWebView ?? frame.webkit?.messageHandlers.ReactNativeWebView;
     port?.postMessage(text);
     return !!port;
   };

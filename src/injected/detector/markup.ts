@@ -56,7 +56,7 @@ export function createHeadReader(document: Document, routes: Routes) {
       title: tidy(document.title),
       heading: tidy(headings[isLogo ? 1 : 0]?.textContent),
       logo: tidy(isLogo && first?.textContent),
-      meta: [...(document.head?.querySelectorAll('meta') ?? [])].flatMap(currentMeta).slice(0, MAX_META),
+      meta: [...document.querySelectorAll('meta')].flatMap(currentMeta).slice(0, MAX_META),
     };
   };
 }

@@ -42,7 +42,7 @@ function look(video: HTMLVideoElement, { since, encrypted }: Watch, failed: Weak
     attributes: videoAttributesOf(video),
     poster: absolute(video.poster || video.dataset.poster, video.baseURI),
     since,
-    width: Math.min(video.offsetWidth, video.ownerDocument.defaultView?.innerWidth ?? 0),
+    width: Math.min(video.offsetWidth, innerWidth),
     height: video.videoHeight || undefined,
     durationSec: (duration < Infinity && duration) || undefined,
     endless: duration === Infinity,

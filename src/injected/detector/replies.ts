@@ -9,6 +9,7 @@ import {
 import type { Post } from './bridge';
 import { limits } from './messages';
 import type { Routes } from './routes';
+import { decoded } from './text';
 import type { Traffic } from './traffic';
 
 /** The old view's player may refresh its live playlist once more before it is torn down. */
@@ -29,8 +30,7 @@ const NEVER_VIDEO_TYPE = /^(image|font)\/|^audio\/(?!.*mpegurl)|css|wasm|event-s
 const NEVER_VIDEO_PATH = /\.(ts|m4s|m4a|cmf[av]|aac|vtt|key)$/i;
 const DATA = /^\s*(\)]}',?\s*|[\w$.]+\()?[{["]|^https?:\S+\s*$|<VAST\b/;
 
-const wantsText = (head: Uint8Array) =>
-  isStreamFormat(formatOfBytes(head)) || DATA.test(new TextDecoder().decode(head));
+const wantsText = (head: Uint8Array) => isStreamFormat(formatOfBytes(head)) || DATA.test(decoded(head));
 
 /** Decides what each reply is: a video, a playlist, a piece of a stream, or data that names videos. */
 export function createReplyReader(traffic: Traffic, routes: Routes, post: Post) {

@@ -2,7 +2,7 @@ import { readBounded } from '../../shared/readBounded';
 import { formatOfPath, formatOfType, SNIFF_BYTES, withoutQuery } from '../../shared/videoFormats';
 import { after, listen, quietly, type Frame } from './hooks';
 import type { Reply } from './replies';
-import { absolute } from './text';
+import { absolute, decoded } from './text';
 import { remember, type Traffic } from './traffic';
 
 /** A copy of a body keeps its connection open, so an endless reply is let go of. */
@@ -21,7 +21,7 @@ const readCopy =
     try {
       const head = await readBounded(copy.clone(), SNIFF_BYTES, patience.signal);
       const rest = await readBounded(copy, wantsText(head) && !patience.signal.aborted ? MAX_TEXT : 0, patience.signal);
-      return { head, text: new TextDecoder().decode(rest) };
+      return { head, text: decoded(rest) };
     } finally {
       clearTimeout(timer);
     }
@@ -61,7 +61,7 @@ const readXhr =
     if (responseType === 'arraybuffer') {
       const bytes = new Uint8Array(body as ArrayBuffer);
       const head = bytes.slice(0, SNIFF_BYTES);
-      return { head, text: wantsText(head) ? new TextDecoder().decode(bytes.subarray(0, MAX_TEXT)) : undefined };
+      return { head, text: wantsText(head) ? decoded(bytes.subarray(0, MAX_TEXT)) : undefined };
     }
     let text = body as string;
     if (responseType === 'json') text = JSON.stringify(body);

@@ -5,9 +5,11 @@ import { limits, type Pair } from './messages';
 export const VIDEO_HINT = `\\.(?:${videoExtensions.join('|')})\\b|mpegurl|dash\\+xml|video\\\\*/(?:mp4|webm)`;
 
 export function tidy(text: string | null | undefined): string | undefined {
-  const line = text?.slice(0, 2_000).replace(/\s+/g, ' ').trim();
-  return line?.slice(0, limits.title) || undefined;
+  const line = (text ?? '').slice(0, 2_000).replace(/\s+/g, ' ').trim();
+  return line.slice(0, limits.title) || undefined;
 }
+
+export const decoded = (bytes: Uint8Array) => new TextDecoder().decode(bytes);
 
 /** The URL as the browser would request it, if it is http(s). */
 export function absolute(link: string | null | undefined, base?: string): string | undefined {
