@@ -243,7 +243,7 @@ test('History is grouped by day, searches, queues, opens a page and clears every
 
   await openHistory(world);
   await button(page, 'Clear all').click();
-  await button(page.getByRole('alertdialog'), 'Clear all').click();
+  await button(page.getByLabel('Clear all history?'), 'Clear all').click();
   await button(page, 'Find a video').click();
   await expect(button(page, 'Paste and go')).toBeVisible();
   await expect(page.getByRole('heading', { name: /Continue watching|Recent sites/ })).toHaveCount(0);

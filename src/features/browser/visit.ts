@@ -100,6 +100,12 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     if (view.current) move(view.current);
   }
 
+  function open(url: string) {
+    // A slow site may take seconds to bring the first event.
+    store.setState({ loading: true, progress: 0 });
+    steer((handle) => handle.open(url));
+  }
+
   if (kind !== 'start') detection.navigated(initialUrl);
   if (kind === 'link') detection.addDirectLink(initialUrl, { typed: true });
 
@@ -108,13 +114,14 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     store,
     findings: detection.store,
     addVideoLink,
-    open: (url) => steer((handle) => handle.open(url)),
+    open,
     goBack: () => steer((handle) => handle.goBack()),
     goForward: () => steer((handle) => handle.goForward()),
     reload() {
       // After a failed load, the page view would reload the page before it.
       const { problem, url } = store.getState();
-      steer((handle) => (problem ? handle.open(url) : handle.reload()));
+      if (problem) open(url);
+      else steer((handle) => handle.reload());
     },
     stop() {
       view.current?.stop();

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit';
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Emits, Unsubscribe } from '../../ports/events';
@@ -71,31 +72,43 @@ export function createRenewal({ browser, history, notices, session, timings }: N
   }
 
   function watch(visit: Visit, entry: WebHistoryEntry): Unsubscribe[] {
-    let hasWaited = false;
+    const time = { hasRested: false, hasWaited: false };
     let landedOn = entry.pageUrl;
+
+    const rest = debounce(() => {
+      const { loading, problem } = visit.store.getState();
+      time.hasRested ||= !loading && !problem && !visit.findings.getState().settling;
+      review();
+    }, timings.renewalMs / 4);
+    const patience = setTimeout(() => {
+      time.hasWaited = true;
+      review();
+    }, timings.renewalMs);
 
     function review() {
       const { attempt } = store.getState();
       if (!attempt) return;
       const page = visit.store.getState();
-      if (attempt.phase === 'looking' && !hasWaited) landedOn = page.url;
+      const mayBeRedirect = !time.hasRested && attempt.phase === 'looking';
+      if (mayBeRedirect) landedOn = page.url;
       if (!isStillOn(landedOn, page.url) && !isStillOn(entry.pageUrl, page.url)) return end();
 
-      const evidence = { entry, entries: history.all(), page, findings: visit.findings.getState(), hasWaited };
+      const evidence = { entry, entries: history.all(), page, findings: visit.findings.getState(), ...time };
       const [video, phase] = [freshVideo(evidence), phaseOf(evidence)];
       if (video) resumeWith(video);
       else if (phase !== attempt.phase) store.setState({ attempt: { ...attempt, phase } });
     }
 
-    const patience = setTimeout(() => {
-      hasWaited = true;
+    function pageChanged() {
+      rest();
       review();
-    }, timings.renewalMs);
+    }
 
     return [
+      rest.cancel,
       () => clearTimeout(patience),
-      visit.store.subscribe(review),
-      visit.findings.subscribe(review),
+      visit.store.subscribe(pageChanged),
+      visit.findings.subscribe(pageChanged),
       browser.on('movedOn', end),
       // The failure goes when the viewer dismisses it, disconnects or casts something else.
       session.store.subscribe(({ failure }) => !failure && end()),

@@ -14,6 +14,8 @@ interface Evidence {
   entries: readonly WebHistoryEntry[];
   page: Pick<PageState, 'loading' | 'problem'>;
   findings: Findings;
+  /** The page has loaded and gone quiet. That is enough to ask the viewer for help, but not to give up. */
+  hasRested: boolean;
   /** The page has had its time to reveal the video by itself. */
   hasWaited: boolean;
 }
@@ -33,18 +35,14 @@ export function freshVideo({ entry, entries, page, findings, hasWaited }: Eviden
 }
 
 /** What to tell the viewer while there is no fresh video. */
-export function phaseOf({ entry, page, findings, hasWaited }: Evidence): RenewalPhase {
+export function phaseOf({ entry, page, findings, hasRested, hasWaited }: Evidence): RenewalPhase {
   if (page.problem) return page.problem === 'notFound' ? 'pageGone' : 'pageFailed';
-
-  const isBusy = page.loading || findings.settling;
-  // Without a length the entry can never be recognised, so waiting would bring nothing.
-  const canAsk = hasWaited || (entry.durationSec === null && !isBusy);
-  if (canAsk && candidatesFor(entry, findings.videos).length > 0) return 'unsure';
-  if (!hasWaited) return 'looking';
+  if (!hasRested && !hasWaited) return 'looking';
+  if (candidatesFor(entry, findings.videos).length > 0) return 'unsure';
 
   const showsOthers = findings.videos.some(({ isSecondary }) => !isSecondary);
   if (findings.hasPlayer && !showsOthers && !findings.uncastable) return 'needsPlay';
-  if (isBusy) return 'looking';
+  if (!hasWaited || page.loading || findings.settling) return 'looking';
   if (findings.uncastable) return 'uncastable';
   return showsOthers ? 'videoGone' : 'nothingSeen';
 }

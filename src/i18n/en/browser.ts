@@ -24,9 +24,9 @@ export const browser = {
     forget: 'Remove {{site}} from recent sites',
     welcome: 'From any page to your TV',
     steps: {
-      open: { title: 'Open a page with a video', detail: 'Type an address above, search, or paste a link.' },
-      find: { title: 'Tap “Videos found”', detail: 'It appears as soon as there is something to cast.' },
-      watch: { title: 'Sit back', detail: 'Your TV plays it, and Sofabeam keeps your place.' },
+      open: { title: 'Open a page with a video', detail: 'Type an address, search, or paste a link.' },
+      find: { title: 'Tap “Videos found”', detail: 'It appears when there is one to cast.' },
+      watch: { title: 'Sit back', detail: 'Your TV plays it, and your place is kept.' },
     },
   },
   link: { title: 'This link is a video', message: 'Your TV can play it straight from {{site}}.' },
@@ -82,11 +82,11 @@ export const browser = {
   },
   renewal: {
     looking: { title: 'Getting a fresh link…', message: 'The saved link to “{{title}}” no longer works.' },
-    needsPlay: { title: 'Press play on the page', message: 'Sofabeam then carries on with “{{title}}” by itself.' },
+    needsPlay: { title: 'Press play on the page', message: '“{{title}}” then carries on by itself.' },
     unsure: { title: 'Which video is it?', message: "Sofabeam can't be sure which video here is “{{title}}”." },
     nothingSeen: {
-      title: "The video hasn't appeared",
-      message: 'Press play on the page and Sofabeam carries on by itself. If the video is gone, your place is kept.',
+      title: 'No video on this page',
+      message: 'If you see a play button, press it. Your place is kept either way.',
     },
     uncastable: {
       title: 'This video can no longer be cast',

@@ -16,12 +16,14 @@ export function StartPage() {
   const { pasteAndGo } = useAddressActions();
   const hasCastBefore = useHistoryEntries().length > 0;
   return (
-    <ScrollView contentContainerStyle={[layout.column, styles.page]}>
+    <ScrollView contentContainerStyle={styles.page}>
       <Button tone="soft" icon="clipboard-outline" label={t('browser.address.pasteAndGo')} onPress={pasteAndGo} />
       <ContinueWatchingShelf />
-      <Bookmarks />
-      <RecentSiteList />
-      {!hasCastBefore && <HowItWorks />}
+      <View style={styles.sections}>
+        <Bookmarks />
+        <RecentSiteList />
+        {!hasCastBefore && <HowItWorks />}
+      </View>
     </ScrollView>
   );
 }
@@ -31,7 +33,7 @@ function Bookmarks() {
   const { bookmarks } = usePlatform();
   if (bookmarks.length === 0) return null;
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeading title={t('browser.start.bookmarks')} />
       <Group>
         {bookmarks.map((site) => (
@@ -49,7 +51,7 @@ function RecentSiteList() {
   const sites = useRecentSites();
   if (sites.length === 0) return null;
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeading title={t('browser.start.recentSites')} />
       <Group>
         {sites.map((site) => (
@@ -82,7 +84,7 @@ const steps = [
 function HowItWorks() {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeading title={t('browser.start.welcome')} />
       <Card style={styles.steps}>
         {steps.map(([step, icon]) => (
@@ -102,7 +104,9 @@ function HowItWorks() {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xl },
+  page: { gap: space.md, paddingTop: space.sm, paddingBottom: space.xl, paddingHorizontal: space.gutter },
+  sections: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.md },
+  section: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   forget: { marginRight: -space.sm },
   steps: { gap: space.lg },
   step: { gap: space.md },

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Button, IconButton } from '../../components/kit';
 import { useBrowser, useBrowserState, usePage } from '../../features/browser/context';
 import { themedStyles } from '../../theme/context';
+import { useBreakpoints } from '../../theme/layout';
 import { motionMs, space } from '../../theme/tokens';
 import { AddressField } from './AddressField';
 
@@ -38,17 +39,20 @@ export function Toolbar() {
 function BackAndForward() {
   const { t } = useTranslation();
   const browser = useBrowser();
+  const { isNarrow } = useBreakpoints();
   const [hasEarlier, hasLater] = useBrowserState(({ behind, ahead }) => [behind.length > 0, ahead.length > 0]);
   const [canGoBack, canGoForward] = usePage((page) => [page.canGoBack || hasEarlier, page.canGoForward || hasLater]);
   return (
     <>
       <IconButton icon="chevron-back" label={t('browser.back')} disabled={!canGoBack} onPress={browser.goBack} />
-      <IconButton
-        icon="chevron-forward"
-        label={t('browser.forward')}
-        disabled={!canGoForward}
-        onPress={browser.goForward}
-      />
+      {(canGoForward || !isNarrow) && (
+        <IconButton
+          icon="chevron-forward"
+          label={t('browser.forward')}
+          disabled={!canGoForward}
+          onPress={browser.goForward}
+        />
+      )}
     </>
   );
 }

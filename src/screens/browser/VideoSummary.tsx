@@ -1,9 +1,9 @@
-import mime from 'mime/lite';
+import mime from 'mime';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { watchedShare } from '../../components/history/progress';
-import { Artwork, Row, Tag, Text } from '../../components/kit';
+import { Artwork, Icon, Row, Tag, Text } from '../../components/kit';
 import type { FoundVideo } from '../../features/detection/pageDetection';
 import type { WebHistoryEntry } from '../../features/history/entry';
 import { isWatched } from '../../features/history/resume';
@@ -11,6 +11,7 @@ import { useConnectedTv, useDoubtAbout, useSession } from '../../features/sessio
 import { isUnderWay } from '../../features/session/state';
 import { formatClock, joinDetails } from '../../i18n/format';
 import { layout, useBreakpoints } from '../../theme/layout';
+import { space } from '../../theme/tokens';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'onMore' | 'trailing'> {
   video: FoundVideo;
@@ -32,36 +33,44 @@ export function VideoSummary({ video, entry, ...controls }: Props) {
   );
 
   return (
-    <Row
-      title={video.title}
-      leading={
-        <Artwork
-          uri={video.posterUrl}
-          width={isNarrow ? 64 : 96}
-          isLive={video.isLive}
-          progress={entry && watchedShare(entry)}
-        />
-      }
-      {...controls}
-    >
-      <View style={[layout.row, styles.details]}>
-        <Tag label={extension ?? t(`browser.found.types.${video.mediaType}`)} />
-        <Text variant="caption" color="inkMuted" tabular>
-          {details}
-        </Text>
-      </View>
-      {isOnTv && (
-        <Text variant="caption" color="good">
-          {t('browser.found.onTv', { tv })}
-        </Text>
-      )}
+    <View>
+      <Row
+        title={video.title}
+        leading={
+          <Artwork
+            uri={video.posterUrl}
+            width={isNarrow ? 64 : 96}
+            isLive={video.isLive}
+            progress={entry && watchedShare(entry)}
+          />
+        }
+        {...controls}
+      >
+        <View style={[layout.row, styles.details]}>
+          <Tag label={extension ?? t(`browser.found.types.${video.mediaType}`)} />
+          <Text variant="caption" color="inkMuted" tabular>
+            {details}
+          </Text>
+        </View>
+        {isOnTv && (
+          <Text variant="caption" color="good">
+            {t('browser.found.onTv', { tv })}
+          </Text>
+        )}
+      </Row>
       {doubt && !isOnTv && (
-        <Text variant="caption" color="danger">
-          {t(`casting.doubt.${doubt}`, { tv })}
-        </Text>
+        <View style={[layout.row, styles.doubt]}>
+          <Icon name="warning-outline" size={16} color="accent" />
+          <Text variant="caption" color="accent" style={layout.fill}>
+            {t(`casting.doubt.${doubt}`, { tv })}
+          </Text>
+        </View>
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ details: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginTop: 2 } });
+const styles = StyleSheet.create({
+  details: { flexWrap: 'wrap', columnGap: 6, rowGap: 0, marginTop: 2 },
+  doubt: { gap: 6, marginTop: -space.xs, paddingHorizontal: space.md, paddingBottom: space.md },
+});

@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
-import { Banner, GroupHeading, Sheet } from '../../components/kit';
+import { Banner, GroupHeading, Sheet, Text } from '../../components/kit';
 import { useBrowser, useBrowserState, useFindings } from '../../features/browser/context';
 import type { FoundVideo } from '../../features/detection/pageDetection';
 import { useNotices } from '../../features/notices/context';
@@ -20,6 +20,8 @@ export function VideosFoundSheet() {
   const isOpen = useBrowserState(({ isSheetOpen }) => isSheetOpen);
   const { videos, uncastable } = useFindings();
   const [secondary, main] = partition(videos, ({ isSecondary }) => isSecondary);
+  const isOnlyUncastable = uncastable !== null && main.length === 0;
+  const title = isOnlyUncastable ? t('browser.uncastable.title') : t('browser.found.title', { count: videos.length });
   const close = () => browser.setSheetOpen(false);
 
   function closeAndCast(request: CastRequest) {
@@ -32,16 +34,10 @@ export function VideosFoundSheet() {
   );
 
   return (
-    <Sheet isOpen={isOpen && isFocused} title={t('browser.found.title', { count: videos.length })} onClose={close}>
+    <Sheet isOpen={isOpen && isFocused} title={title} onClose={close}>
       {videos.length > 0 && <NoWifiBanner />}
       {main.map(itemOf)}
-      {uncastable && (
-        <Banner
-          icon="lock-closed-outline"
-          title={t('browser.uncastable.title')}
-          message={t(main.length > 0 ? `browser.uncastable.oneMore.${uncastable}` : `browser.uncastable.${uncastable}`)}
-        />
-      )}
+      {uncastable && <Uncastable reason={uncastable} isAlone={isOnlyUncastable} />}
       {main.length === 0 && !uncastable && (
         <Banner
           icon="play-circle-outline"
@@ -56,5 +52,17 @@ export function VideosFoundSheet() {
         </View>
       )}
     </Sheet>
+  );
+}
+
+function Uncastable({ reason, isAlone }: { reason: 'blob' | 'drm'; isAlone: boolean }) {
+  const { t } = useTranslation();
+  if (isAlone) return <Text color="inkMuted">{t(`browser.uncastable.${reason}`)}</Text>;
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      title={t('browser.uncastable.title')}
+      message={t(`browser.uncastable.oneMore.${reason}`)}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { homeTvs } from '../support/fixture';
 import { entryFor, longTitle, someEvenings } from '../support/historyEntries';
-import { button, entryNamed, openSheet } from '../support/watching';
+import { button, entryNamed, leaveAt, openSheet } from '../support/watching';
 
 const recentSites = (site) => [
   { id: 'films', url: `${site.url}/hedgerow`, title: 'A Year in the Hedgerow', visitedAt: 3 },
@@ -63,10 +63,12 @@ export const scenes = [
   },
   {
     name: 'videos found',
-    async arrange({ app, page, site }) {
-      await app.seed({ history: [entryFor(site, 'northern-passage', { title: 'Part 1 Open Water' })] });
+    setup: { timings: { pollMs: 200, pausedPollMs: 200 } },
+    async arrange({ app, page, tv }) {
       await app.connect();
-      await app.browse('/northern-passage');
+      await app.cast('/northern-passage');
+      await leaveAt({ page, tv }, 250);
+      await app.openTab('Browser');
       await openSheet(page, 2);
       await button(page, /^Resume at 4:10/).waitFor();
     },

@@ -64,7 +64,8 @@ describe('goes on by itself', () => {
     const { page, phase, newLoads } = await afterTapOnExpired();
     page.navigate();
     await page.show({});
-    await pass(PATIENCE_SEC);
+    expect(phase()).toBe('looking');
+    await pass(1.5);
     expect(phase()).toBe('needsPlay');
 
     await page.show({ url: 'http://adverts.example/ads/preroll.mp4', durationSec: 15 });
