@@ -29,6 +29,7 @@ const pairs = list(z.tuple([z.string().max(limits.title), z.string().max(limits.
 const surroundings = {
   labels: list(z.string().max(limits.title), 8),
   heading: line,
+  caption: line,
   markers: z.string().max(limits.title * 10),
 };
 

@@ -29,6 +29,8 @@ export interface PageDetection {
   navigated(url: string): void;
   /** A video's own address, typed or tapped. It is listed first. */
   addDirectLink(url: string): void;
+  /** While on, the app requests the header of each listed file that the page has not loaded, for its duration. */
+  readDurations(isOn: boolean): void;
   /** Whether the viewer has just tapped a link to this URL, in any frame. */
   wasTapped(url: string): boolean;
   dispose(): void;
@@ -53,6 +55,7 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
   let directLinks: Clue[] = [];
   let tap = { url: '', at: 0 };
   let rest: ReturnType<typeof setTimeout> | undefined;
+  let wantsDurations = false;
   let isDue = false;
   let isDisposed = false;
 
@@ -78,8 +81,9 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
     const pageUrl = framesUrl ?? visited[0] ?? '';
     const evidence = mergeFrames(framesUrl === undefined ? noFrames : frames);
     const clues = [...directLinks, ...evidence.clues];
-    const { unread, ...listing } = listVideos({ ...evidence, clues }, links.factsOf, pageUrl);
-    for (const url of unread) links.want(url, pageUrl);
+    const { unread, untimed, ...listing } = listVideos({ ...evidence, clues }, links.factsOf, pageUrl);
+    for (const url of [...unread, ...(wantsDurations || directLinks.length > 0 ? untimed : [])])
+      links.want(url, pageUrl);
     const findings = { ...listing, settling: links.isBusy() };
     if (!isEqual(findings, store.getState())) store.setState(findings);
   }
@@ -117,6 +121,10 @@ export function createPageDetection({ fetch }: { fetch: Fetch }): PageDetection 
       if (!url) return;
       directLinks = [{ url, via: 'direct', setting: { isTop: true } }];
       publish();
+    },
+    readDurations(isOn) {
+      wantsDurations = isOn;
+      if (!isDisposed) publish();
     },
     wasTapped(url) {
       inbox.take().forEach(handle);

@@ -27,7 +27,7 @@ type Root = Element | ShadowRoot;
  */
 function selectorFor(root: Root): string {
   const selectors = new Set<string>();
-  for (const [, tag, attribute, word] of ('outerHTML' in root ? root.outerHTML : root.innerHTML).matchAll(telltale)) {
+  for (const [, tag, attribute, word] of ('matches' in root ? root.outerHTML : root.innerHTML).matchAll(telltale)) {
     if (selectors.size < MAX_SELECTORS || !tag?.includes('-'))
       selectors.add(tag ?? `[${attribute}${word ? `*=${word}` : ''}]`);
   }
@@ -89,7 +89,7 @@ export function watchElements(frame: Frame, inspect: (element: Element) => void,
   }
 
   function search(root: Root) {
-    const size = ('getElementsByTagName' in root ? root.getElementsByTagName('*') : root.children).length;
+    const size = ('matches' in root ? root.getElementsByTagName('*') : root.children).length;
     const isTooBig = size > Math.max(allowance, MANY_NODES);
     if (isTooBig && allowance > 0 && root.childElementCount <= MANY_NODES * 2) {
       // Usually one long list makes a page big, and the parts around it still get their full search.

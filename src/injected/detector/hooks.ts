@@ -5,7 +5,7 @@ export function quietly<Args extends unknown[]>(work: (...args: Args) => unknown
   return (...args: Args): void => {
     try {
       const result = work(...args);
-      (result as Promise<unknown> | undefined)?.catch?.(() => undefined);
+      if (result) Promise.resolve(result).catch(() => undefined);
     } catch {
       // The page goes on as if nobody had looked.
     }

@@ -51,11 +51,11 @@ export function createHeadReader(document: Document, routes: Routes) {
 
   return (): Pick<View, 'title' | 'heading' | 'logo' | 'meta'> => {
     const first = headings[0];
-    const isLogo = first?.closest('nav,[role=banner],a[href="/"]') ?? first?.querySelector('a[href="/"]');
+    const isLogo = first && (first.closest('nav,[role=banner],a[href="/"]') ?? first.querySelector('a[href="/"]'));
     return {
       title: tidy(document.title),
       heading: tidy(headings[isLogo ? 1 : 0]?.textContent),
-      logo: tidy(isLogo && first?.textContent),
+      logo: tidy(isLogo && first.textContent),
       meta: [...document.querySelectorAll('meta')].flatMap(currentMeta).slice(0, MAX_META),
     };
   };

@@ -25,6 +25,8 @@ export interface Surroundings {
   labels: string[];
   /** The nearest heading, which may be about something else. */
   heading?: string;
+  /** The paragraph that follows it. */
+  caption?: string;
   /** The tags, ids and classes of it and its wrappers, with spaces between. */
   markers: string;
 }

@@ -46,9 +46,11 @@ export function surroundingsOf(element: Element): Surroundings {
   const wrappers = wrappersOf(element);
   const shared = wrappers.findIndex((wrapper) => wrapper.getElementsByTagName(element.localName)[1]);
   const own = shared > 0 && element.matches(PLAYER) ? wrappers.slice(0, shared) : wrappers;
+  const next = own.map((wrapper) => wrapper.nextElementSibling).find((sibling) => sibling && sibling.matches('p'));
   return {
     labels: own.flatMap(labelsOf).flatMap((label) => tidy(label) ?? []),
     heading: own.map(headingOf).find(Boolean),
+    caption: tidy(next && next.textContent),
     markers: wrappers.map(({ localName, id, className }) => tidy(`<${localName}> ${id} ${className}`)).join(' '),
   };
 }

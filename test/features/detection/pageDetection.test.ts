@@ -56,6 +56,39 @@ describe('the rows', () => {
     expect(videos).toMatchObject([{ mediaType: 'other', mimeType: 'video/webm' }]);
   });
 
+  it('reads the duration of a file when asked, also from a header at its end', async () => {
+    const box = (name, body) =>
+      Buffer.concat([Buffer.from(Uint32Array.of(body.length + 8).buffer).reverse(), Buffer.from(name), body]);
+    const header = Buffer.alloc(100);
+    header.writeUint32BE(600, 12);
+    header.writeUint32BE(54_300, 16);
+    const file = Buffer.concat([
+      box('ftyp', Buffer.from('isom')),
+      box('mdat', Buffer.alloc(50_000)),
+      box('moov', box('mvhd', header)),
+    ]);
+    const page = openPage({
+      [FILM]({ headers }) {
+        const from = Number(/\d+/.exec(headers?.Range ?? '0'));
+        return new Response(file.subarray(from), {
+          status: from ? 206 : 200,
+          headers: { 'Content-Type': 'video/mp4' },
+        });
+      },
+    });
+    await page.after(report({ players: [player([FILM])] }));
+    page.detection.readDurations(true);
+
+    expect((await page.after()).videos).toMatchObject([{ durationSec: 90.5 }]);
+  });
+
+  it('names equal videos by their captions, and numbers one whose file name says nothing', async () => {
+    const players = [player([FILM], { heading: 'Voyage', caption: 'Part 1' }), player([`${CDN}/c3a1c3c3f9c3c3c3.mp4`])];
+    const { videos } = await openPage().after(report({ title: 'Voyage', heading: 'Voyage', players }));
+
+    expect(videos).toMatchObject([{ title: 'Part 1' }, { title: 'Voyage (2)' }]);
+  });
+
   it('offers the best MP4 of one player’s sources', async () => {
     const sources = [`${CDN}/a.webm`, `${CDN}/a_360p.mp4`, `${CDN}/a_1080p.mp4`];
     const { videos } = await openPage().after(report({ players: [player(sources)] }));

@@ -41,9 +41,9 @@ export const mediaPlaylist = (seconds, end = '#EXT-X-ENDLIST') =>
 
 /** Detection on an open page, over a network that has only `replies`. Needs fake timers. */
 export function openPage(replies = {}, pageUrl = PAGE) {
-  const fetch = vi.fn(async (url) => {
+  const fetch = vi.fn(async (url, init) => {
     const reply = replies[url] ?? (() => new Response(null, { status: 403 }));
-    return typeof reply === 'string' ? new Response(reply) : reply();
+    return typeof reply === 'string' ? new Response(reply) : reply(init);
   });
   const detection = createPageDetection({ fetch });
   detection.navigated(pageUrl);

@@ -3,11 +3,21 @@ import type { Fetch } from '../../../ports/fetch';
 import { readBounded } from '../../../shared/readBounded';
 import { formatOfBytes, formatOfType, isStreamFormat, SNIFF_BYTES } from '../../../shared/videoFormats';
 import { readManifest, type LinkFacts } from './manifests';
+import { findMp4Length } from './mp4Length';
 import { mayRequest, webUrl } from './urls';
 
 const MAX_REDIRECTS = 5;
 
-async function readReply(response: Response, finalUrl: string): Promise<LinkFacts> {
+type Get = (headers?: Record<string, string>) => Promise<Response>;
+
+async function lengthOfFile(start: Uint8Array, get: Get) {
+  const { durationSec, nextBoxAt } = findMp4Length(start);
+  if (nextBoxAt === undefined) return durationSec;
+  const response = await get({ Range: `bytes=${nextBoxAt}-${nextBoxAt + SNIFF_BYTES - 1}` });
+  return findMp4Length(await readBounded(response, response.status === 206 ? SNIFF_BYTES : 0)).durationSec;
+}
+
+async function readReply(response: Response, finalUrl: string, get: Get): Promise<LinkFacts> {
   const contentType = response.headers.get('content-type') ?? '';
   const isFile = contentType.startsWith('video/') && !/mpegurl|mp2t/i.test(contentType);
   const bytes = await readBounded(response, isFile ? SNIFF_BYTES : limits.manifest);
@@ -20,7 +30,8 @@ async function readReply(response: Response, finalUrl: string): Promise<LinkFact
   }
   const format = shown && shown !== 'part' ? shown : formatOfType(contentType);
   // Without the page's cookies many links lead to one sign-in page, which does not make them one video.
-  return format ? { format, finalUrl } : { isNoVideo: /^(text\/html|image|audio)/.test(contentType) };
+  if (!format) return { isNoVideo: /^(text\/html|image|audio)/.test(contentType) };
+  return { format, finalUrl, durationSec: await lengthOfFile(bytes, get) };
 }
 
 /** Requests the start of a link, as a TV would, to learn what it is. */
@@ -28,8 +39,10 @@ export async function lookUp(fetch: Fetch, link: string, pageUrl: string, signal
   let url = webUrl(link);
   // Redirects are followed here, so that each step is checked.
   for (let step = 0; url && step <= MAX_REDIRECTS && mayRequest(url, pageUrl); step++) {
-    const response = await fetch(url, { signal, redirect: 'manual' });
-    if (response.ok) return readReply(response, response.url || url);
+    const target = url;
+    const get: Get = (headers) => fetch(target, { headers, signal, redirect: 'manual' });
+    const response = await get();
+    if (response.ok) return readReply(response, response.url || url, get);
     await readBounded(response, 0);
     if (response.status >= 400) return { isNoVideo: [404, 410].includes(response.status) };
     url = webUrl(response.headers.get('location') ?? undefined, url);

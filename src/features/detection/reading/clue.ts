@@ -9,6 +9,8 @@ export interface Description {
   title?: string;
   /** The nearest heading, which may be about something else. */
   heading?: string;
+  /** A short line right below it. */
+  caption?: string;
   poster?: string;
   durationSec?: number;
   role?: Role;

@@ -53,6 +53,15 @@ function playerClues(player: DescribedPlayer, base: string | undefined): Clue[] 
     .map((mention) => ({ ...mention, via: 'player', setting, player, group: player, title, heading, poster, role }));
 }
 
+function tagClues({ tags, base }: FrameReport, setting: Setting): Clue[] {
+  const clues: Clue[] = [];
+  for (const tag of tags) {
+    const via: Clue['via'] = tag.name === 'item' ? 'metadata' : 'link';
+    if (clues.push(...tagMentions(tag, base).map((mention) => ({ ...mention, via, setting }))) >= MAX_CLUES) break;
+  }
+  return clues;
+}
+
 /** Turns what a frame saw into clues, the most telling first. */
 export function readFrame(report: FrameReport, readingOf: (id: string) => TextReading | undefined): FrameEvidence {
   const { base, requests } = report;
@@ -72,7 +81,7 @@ export function readFrame(report: FrameReport, readingOf: (id: string) => TextRe
     ...players.flatMap((player) => playerClues(player, base)),
     ...seen('request', requests),
     ...seen('metadata', socialMentions(report.meta, base)),
-    ...report.tags.flatMap((tag) => seen(tag.name === 'item' ? 'metadata' : 'link', tagMentions(tag, base))),
+    ...tagClues(report, setting),
     ...texts
       .sort((one, other) => Number(!!one.stale) - Number(!!other.stale))
       .flatMap(({ via, mentions, at, stale }) => seen(via, mentions).map((clue) => ({ ...clue, at, stale }))),

@@ -6,6 +6,7 @@ import type { Description, Mention, Role } from './clue';
 import { readText } from './mentions';
 import { heightOfLabel, roleOfName, telling } from './words';
 
+const LONGEST_CAPTION = 80;
 const SOCIAL_VIDEO = /^(og:video(:url|:secure_url)?|twitter:player:stream)$/;
 const NOT_AN_ADDRESS = /^(alt|download|placeholder|class|id|style|poster|type|srcdoc|aria-.*)$|name$|title$/;
 
@@ -19,9 +20,10 @@ function roleOfMarkers(markers: string): Role | undefined {
   return /<(aside|nav|footer)>/.test(markers) ? 'extra' : undefined;
 }
 
-export const describe = ({ labels, heading, markers }: Surroundings): Description => ({
+export const describe = ({ labels, heading, caption = '', markers }: Surroundings): Description => ({
   title: labels.map(telling).find(Boolean),
   heading: telling(heading),
+  caption: caption.length <= LONGEST_CAPTION ? telling(caption) : undefined,
   role: roleOfMarkers(markers),
 });
 

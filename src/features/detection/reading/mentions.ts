@@ -31,7 +31,7 @@ const unescapeHtml = (text: string) =>
   );
 
 function titleOf(scope: Scope) {
-  const name = fieldOf(scope, /^(video_?)?title$|^headline$/) ?? scope.fields.get('name');
+  const name = (fieldOf(scope, /^(video_?)?title$|^headline$/) ?? scope.fields.get('name'))?.slice(0, limits.title);
   return name && !formatOfPath(name) ? telling(unescapeHtml(name)) : undefined;
 }
 
@@ -95,7 +95,7 @@ function mentionOf(literal: Literal, base: string | undefined): Mention | undefi
     group: video,
     height: heightOfLabel(fieldOf(scope, /^(height|label|quality|res|resolution|size)$/) ?? key),
     title: titleOf(about),
-    poster: webUrl(poster && unescapeHtml(poster), base),
+    poster: webUrl(poster && poster.length <= limits.url ? unescapeHtml(poster) : undefined, base),
     // A bare number might be seconds or milliseconds, and a wrong duration is worse than none.
     durationSec: secondsOfIsoDuration(about.fields.get('duration')),
     role: roleOf(literal),

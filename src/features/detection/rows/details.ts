@@ -1,5 +1,5 @@
 import { compact, maxBy } from 'es-toolkit';
-import { HLS, MP4 } from '../../../shared/videoFormats';
+import { formatOfPath, HLS, isStreamFormat, MP4 } from '../../../shared/videoFormats';
 import type { LinkFacts } from '../links/manifests';
 import { isTraffic, type Candidate, type FactsOf, type Link } from './fold';
 import { heightInName } from './sameVideo';
@@ -13,9 +13,18 @@ export interface Video extends Candidate {
 const isInUse = ({ url, clues }: Link) =>
   clues.some((clue) => isTraffic(clue) || (clue.player?.loaded && clue.player.current === url));
 
+/** A file that is named like a video and has not failed is taken on trust. */
+export const needsReading = ({ url, format, clues }: Link) =>
+  isStreamFormat(format) ||
+  clues.some(({ failed }) => failed) ||
+  !(formatOfPath(url) ?? clues.some((clue) => clue.format));
+
 /** The page's word counts over a look-up, which is made without its cookies. */
 const isNoVideo = (link: Link) =>
-  link.facts?.isNoVideo && !link.clues.some(({ via }) => via === 'direct') && (!!link.facts.format || !isInUse(link));
+  link.facts?.isNoVideo &&
+  needsReading(link) &&
+  !link.clues.some(({ via }) => via === 'direct') &&
+  (!!link.facts.format || !isInUse(link));
 
 function heightOf({ url, facts, clues }: Link) {
   const shown = clues.find(({ player }) => player?.current === url && player.height)?.player?.height;

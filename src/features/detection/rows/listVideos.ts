@@ -1,9 +1,9 @@
 import { compact, partition, uniq } from 'es-toolkit';
-import { HLS, isStreamFormat, MP4 } from '../../../shared/videoFormats';
+import { HLS, MP4 } from '../../../shared/videoFormats';
 import type { Findings, FoundVideo } from '../findings';
 import { mayRequest } from '../links/urls';
 import type { DescribedPlayer, Evidence } from '../reading/clue';
-import { withDetails, type Video } from './details';
+import { needsReading, withDetails, type Video } from './details';
 import { fold, isTraffic, type FactsOf } from './fold';
 import { durationOf, isLive, presentPlayers, rank, type RankedVideo } from './rank';
 import { explainScriptedPlayers } from './scriptedPlayers';
@@ -44,22 +44,19 @@ function rowOf(video: RankedVideo, title: string, pageUrl: string, pagePoster: s
 
 /** The URLs that must be read to know a video's format, its duration, or that it is there at all. */
 function unreadUrls({ link, links, facts }: Video): string[] {
-  const unread = links.filter(
-    (one) =>
-      !one.facts &&
-      !one.isChild &&
-      (!one.format || isStreamFormat(one.format) || one.clues.some(({ failed }) => failed)),
-  );
+  const unread = links.filter((one) => !one.facts && !one.isChild && needsReading(one));
   const variant = facts.isLive === undefined ? link.facts?.variants?.[0] : undefined;
   return compact([...unread.map(({ url }) => url), variant]);
 }
+
+const isUntimed = (video: RankedVideo) => !video.isSecondary && !video.link.facts && !durationOf(video);
 
 /** From all that a page has shown to the rows of the list. */
 export function listVideos(
   evidence: Evidence,
   factsOf: FactsOf,
   pageUrl: string,
-): Omit<Findings, 'settling'> & { unread: string[] } {
+): Omit<Findings, 'settling'> & { unread: string[]; untimed: string[] } {
   const candidates = fold(evidence.clues, factsOf).flatMap((candidate) => withDetails(candidate, factsOf));
   const { videos, unexplained } = explainScriptedPlayers(candidates, evidence.players);
   const ranked = rank(videos, evidence).slice(0, MAX_ROWS);
@@ -78,5 +75,9 @@ export function listVideos(
     uncastable: (hasDrm && 'drm') || (hasBlob && 'blob') || null,
     hasPlayer: evidence.hasPlayButton || evidence.players.some(isForViewing),
     unread: listed.slice(0, READ_AHEAD).flatMap(unreadUrls),
+    untimed: listed
+      .slice(0, READ_AHEAD)
+      .filter(isUntimed)
+      .map(({ link }) => link.url),
   };
 }

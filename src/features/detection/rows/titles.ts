@@ -2,11 +2,14 @@ import { attempt, compact } from 'es-toolkit';
 import { formatOfPath, withoutQuery } from '../../../shared/videoFormats';
 import { hostOf } from '../links/urls';
 import type { Evidence, Setting } from '../reading/clue';
-import { telling } from '../reading/words';
+import { plainLine, telling } from '../reading/words';
 import type { RankedVideo } from './rank';
 
 const SEPARATOR = /( (?:[|·•»–—/-]|::) )/;
 const STOCK_NAME = /^(index|master|playlist|manifest|main|chunklist|prog|hls|dash|\d+p)\b/i;
+
+/** A number or a hash, which tells a viewer nothing. */
+const OPAQUE_NAME = /^[\d_-]+$|[\da-f]{12}|(\d[a-z]+){3}/i;
 
 const squeezed = (text = '') => text.toLowerCase().replace(/[\s.'’-]/g, '');
 
@@ -74,10 +77,21 @@ export function titlesOf(videos: RankedVideo[], { top, embeds }: Evidence, pageU
     const frameTitle = setting.isTop ? undefined : titleOfPage(setting, undefined, pageUrl);
     const embedTitle = (setting.declaredTitle && frameTitle) ?? embeds.get(setting)?.title;
     const fileTitle = titleOfFile(video.link.url);
+    const caption = video.players[0]?.caption ?? embeds.get(setting)?.caption;
+    const place = onPage.indexOf(video) + 1;
     const isWhatPageIsAbout = video === main && (isAlone || video.clues.some(({ via }) => via === 'metadata'));
     const fallbacks = isWhatPageIsAbout
       ? [pageTitle, frameTitle, fileTitle]
-      : [ownHeading, frameTitle, video === main && pageTitle, fileTitle, onPage.includes(video) && pageTitle];
+      : [
+          ownHeading !== setting.heading && ownHeading,
+          caption,
+          ownHeading,
+          frameTitle,
+          video === main && pageTitle,
+          !OPAQUE_NAME.test(fileTitle ?? '') && fileTitle,
+          place > 0 && pageTitle && plainLine(`${pageTitle} (${place})`),
+          fileTitle,
+        ];
     return compact([ownTitle(video), embedTitle, ...fallbacks])[0] ?? hostOf(video.link.url);
   });
 }
