@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+import type { Stage } from '../connection';
+import { PermissionsPanel } from './PermissionsPanel';
+import { PhonePanel } from './PhonePanel';
+import { TvPanel } from './TvPanel';
+
+export const panels: ComponentType<Stage>[] = [TvPanel, PhonePanel, PermissionsPanel];
