@@ -27,7 +27,7 @@ const loopbackFlags = [
 export const sharpPictures = ['--force-device-scale-factor=2'];
 
 function findChromium(): string {
-  const { CHROME_PATH, PATH = '' } = process.env;
+  const { CHROME_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
   if (CHROME_PATH) {
     if (existsSync(CHROME_PATH)) return CHROME_PATH;
     throw new Error(`Chromium was not found at ${CHROME_PATH}. Correct CHROME_PATH, or unset it.`);

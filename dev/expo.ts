@@ -4,7 +4,7 @@ const offline = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   EXPO_UNSTABLE_BONJOUR: '0',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  EXPO_NO_WEB_SETUP: '0',
   BROWSER: 'none',
 };
 

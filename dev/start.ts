@@ -52,7 +52,7 @@ async function start() {
   await warmBundle(host.appUrl);
 
   console.log(`
-  Phone and TV   ${host.url}/
+  Phone and TV   ${host.stageUrl}
   The app alone  ${host.appUrl}
   Sample site    ${site.url}/
 

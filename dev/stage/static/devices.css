@@ -52,7 +52,7 @@
 
 .tv {
   justify-self: center;
-  width: min(100%, max(480px, 88vh));
+  width: min(100%, max(480px, (100vh - 490px) * 16 / 9));
 }
 .tv::after {
   content: '';
