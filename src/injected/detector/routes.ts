@@ -9,7 +9,7 @@ export interface Routes {
   isCurrent(time: number): boolean;
   isSame(time: number, otherTime: number): boolean;
   changedAt(): number;
-  /** Catches a change made through a `pushState` that the page saved before the detector started. */
+  /** Catches a change that no hook saw: `document.open()`, or a `pushState` saved before the detector started. */
   check(): void;
 }
 
@@ -62,6 +62,6 @@ export function watchRoutes(frame: Frame, changed: () => void): Routes {
     isCurrent: (time) => routeAt(time) === current.route,
     isSame: (time, otherTime) => routeAt(time) === routeAt(otherTime),
     changedAt: () => changedAt,
-    check,
+    check: () => check(true),
   };
 }

@@ -135,6 +135,16 @@ describe('the rows', () => {
     expect(findings).toMatchObject({ videos: [], uncastable: 'drm' });
   });
 
+  it('reads an encrypted player’s playlist too, so that its segments are not listed', async () => {
+    const page = openPage({ [MASTER]: '#EXTM3U\n#EXT-X-MAP:URI="init.mp4"\n#EXTINF:4,\n1.m4s\n#EXT-X-ENDLIST' });
+    const requests = [MASTER, `${CDN}/film/init.mp4`].map((url) => ({ url, at: 100 }));
+
+    expect(await page.after(report({ requests, players: [blobPlayer({ encrypted: true })] }))).toMatchObject({
+      videos: [],
+      uncastable: 'drm',
+    });
+  });
+
   it('lists a direct link first, under its file’s name', async () => {
     const page = openPage();
     await page.after(report({ title: 'Harbour', players: [player([FILM])] }));

@@ -74,7 +74,7 @@ export function listVideos(
     ),
     uncastable: (hasDrm && 'drm') || (hasBlob && 'blob') || null,
     hasPlayer: evidence.hasPlayButton || evidence.players.some(isForViewing),
-    unread: listed.slice(0, READ_AHEAD).flatMap(unreadUrls),
+    unread: ranked.slice(0, READ_AHEAD).flatMap(unreadUrls),
     untimed: listed
       .slice(0, READ_AHEAD)
       .filter(isUntimed)
