@@ -1,6 +1,7 @@
 import { debounce } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { detectorScript } from '../../injected/bundled/detector';
+import type { Unsubscribe } from '../../ports/events';
 import type { Fetch } from '../../ports/fetch';
 import type { PageFailure, PageNavigation, PageViewHandle, PageViewProps } from '../../ports/pageView';
 import { createPageDetection, isDirectMediaLink, pausePlayersScript, type Findings } from '../detection/pageDetection';
@@ -30,6 +31,8 @@ export interface Visit extends Omit<PageViewHandle, 'run'> {
   findings: StoreApi<Findings>;
   viewProps: PageViewProps;
   addVideoLink(url: string): void;
+  /** Until this is undone, videos whose page gives no length are asked for it. History knows a video by its length. */
+  wantDurations(): Unsubscribe;
   pausePlayers(): void;
   dismiss(what: 'problem' | 'blocked'): void;
   end(): void;
@@ -56,6 +59,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
   }));
   const view: { current: PageViewHandle | null } = { current: null };
   let pageOfferedVideo = false;
+  let wantingDurations = 0;
 
   const noteSeen = debounce(() => {
     const page = store.getState();
@@ -107,7 +111,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
   }
 
   if (kind !== 'start') detection.navigated(initialUrl);
-  if (kind === 'link') detection.addDirectLink(initialUrl, { typed: true });
+  if (kind === 'link') detection.addDirectLink(initialUrl);
 
   return {
     kind,
@@ -126,6 +130,10 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     stop() {
       view.current?.stop();
       store.setState({ loading: false });
+    },
+    wantDurations() {
+      detection.readDurations(++wantingDurations > 0);
+      return () => detection.readDurations(--wantingDurations > 0);
     },
     pausePlayers: () => view.current?.run(pausePlayersScript),
     dismiss: (what) => store.setState({ [what]: null }),

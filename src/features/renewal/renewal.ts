@@ -57,9 +57,9 @@ export function createRenewal({ browser, history, notices, session, timings }: N
   let watching: Unsubscribe[] = [];
 
   function end() {
+    store.setState({ attempt: null });
     watching.forEach((stop) => stop());
     watching = [];
-    store.setState({ attempt: null });
   }
 
   function resumeWith(video: FoundVideo) {
@@ -105,6 +105,7 @@ export function createRenewal({ browser, history, notices, session, timings }: N
     }
 
     return [
+      visit.wantDurations(),
       rest.cancel,
       () => clearTimeout(patience),
       visit.store.subscribe(pageChanged),

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
 import { Banner, GroupHeading, Sheet, Text } from '../../components/kit';
-import { useBrowser, useBrowserState, useFindings } from '../../features/browser/context';
+import { useBrowser, useBrowserState, useFindings, useVisit } from '../../features/browser/context';
 import type { FoundVideo } from '../../features/detection/pageDetection';
 import { useNotices } from '../../features/notices/context';
 import type { CastRequest } from '../../features/session/lineup';
@@ -14,6 +15,7 @@ import { FoundVideoItem } from './FoundVideoItem';
 export function VideosFoundSheet() {
   const { t } = useTranslation();
   const browser = useBrowser();
+  const visit = useVisit();
   const notices = useNotices();
   const cast = useCast();
   const isFocused = useIsFocused();
@@ -23,6 +25,8 @@ export function VideosFoundSheet() {
   const isOnlyUncastable = uncastable !== null && main.length === 0;
   const title = isOnlyUncastable ? t('browser.uncastable.title') : t('browser.found.title', { count: videos.length });
   const close = () => browser.setSheetOpen(false);
+
+  useEffect(() => (isOpen ? visit.wantDurations() : undefined), [isOpen, visit]);
 
   function closeAndCast(request: CastRequest) {
     close();

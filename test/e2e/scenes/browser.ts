@@ -17,9 +17,9 @@ const showing = (name, path, text, setup = {}) => ({
   },
 });
 
-const renewing = (name, slug, text, { details = {}, change = () => {} } = {}) => ({
+const renewing = (name, slug, text, { details = {}, change = () => {}, renewalMs = 500 } = {}) => ({
   name: `renewal ${name}`,
-  setup: { timings: { slowStartMs: 1000, renewalMs: 500 } },
+  setup: { timings: { slowStartMs: 1000, renewalMs } },
   async arrange({ app, page, site }) {
     const entry = entryFor(site, slug, details);
     await app.seed({ history: [entry] });
@@ -100,6 +100,14 @@ export const scenes = [
       await page.getByText('no link for a TV').waitFor();
     },
   },
+  {
+    name: 'address bar',
+    async arrange({ app, page }) {
+      await app.browse('/valley');
+      await page.getByLabel('Search or enter address').click();
+    },
+  },
+  renewing('looking', 'lighthouse', 'Getting a fresh link', { renewalMs: 600_000 }),
   renewing('needs play', 'lighthouse', 'Press play on the page'),
   renewing('unsure', 'northern-passage', 'None of these', { details: { durationSec: null } }),
   renewing('video gone', 'salt-road', 'no longer has the video', { change: (site) => site.replaceVideo('salt-road') }),

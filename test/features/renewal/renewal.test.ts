@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { createBrowser } from '../../../src/features/browser/browser';
 import { openRecentSites } from '../../../src/features/browser/recentSites';
@@ -14,8 +15,8 @@ const link = (day, name = 'valley') => `http://films.example/${name}.mp4?signed=
 const fresh = { url: link('today'), durationSec: 600 };
 
 /** The film was left at 4:10 yesterday. The viewer has tapped it, and the TV has failed on the old link. */
-async function afterTapOnExpired({ details = {}, request = {} } = {}) {
-  const fetch = async (url) => new Response('video bytes', { status: url.includes('yesterday') ? 403 : 200 });
+async function afterTapOnExpired({ details = {}, request = {}, file = 'video bytes' } = {}) {
+  const fetch = async (url) => new Response(file, { status: url.includes('yesterday') ? 403 : 200 });
   const room = await inLivingRoom({ fetch });
   const browser = createBrowser({ fetch, notices: room.notices, recentSites: await openRecentSites(room.storage) });
   const renewal = createRenewal({ ...room, browser, timings: standardTimings });
@@ -74,6 +75,13 @@ describe('goes on by itself', () => {
     expect(newLoads()).toEqual([[fresh.url, 250]]);
   });
 
+  it('when only the file itself gives its length', async () => {
+    const { page, newLoads } = await afterTapOnExpired({ file: readFileSync('dev/site/media/valley.mp4') });
+    page.navigate();
+    await page.show({ url: fresh.url });
+    expect(newLoads()).toEqual([[fresh.url, 250]]);
+  });
+
   it('on a page that never finishes loading', async () => {
     const { page, newLoads } = await afterTapOnExpired();
     await page.show(fresh);
@@ -111,7 +119,7 @@ describe('lets the viewer pick', () => {
     expect(room.history.all()).toHaveLength(1);
   });
 
-  it('when the page does not give the length', async () => {
+  it('when nothing gives the length', async () => {
     const { page, phase, newLoads } = await afterTapOnExpired();
     page.navigate();
     await page.show({ url: fresh.url });
