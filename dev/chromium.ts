@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { env } from 'node:process';
 import { getChromePath } from 'chrome-launcher';
 import { attempt } from 'es-toolkit';
 import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
@@ -27,7 +28,7 @@ const loopbackFlags = [
 export const sharpPictures = ['--force-device-scale-factor=2'];
 
 function findChromium(): string {
-  const { CHROME_PATH, PATH = '' }: NodeJS.Dict<string> = process.env;
+  const { CHROME_PATH, PATH = '' }: NodeJS.Dict<string> = env;
   if (CHROME_PATH) {
     if (existsSync(CHROME_PATH)) return CHROME_PATH;
     throw new Error(`Chromium was not found at ${CHROME_PATH}. Correct CHROME_PATH, or unset it.`);

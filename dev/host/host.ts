@@ -83,7 +83,6 @@ export async function startHost({ port = 0, appRoutes, ...options }: HostOptions
 
   return {
     url,
-    /** On the app's host name, since a browser may deny storage to a frame from another site. */
     stageUrl: `http://${appUrl.hostname}:${new URL(url).port}/`,
     appUrl: appUrl.href,
     dataFolder: options.dataFolder,

@@ -9,6 +9,10 @@ export type StageTv = Stage['tvs'][number];
 
 export async function connectStage(onClose: (reason: string) => void) {
   const host = await dial<StageSide & { appUrl: string }>(new URL('/link/stage', location.href), {}, onClose);
+  // A browser may deny storage to a frame from another site, and 127.0.0.1 is not localhost.
+  const { hostname } = new URL(host.appUrl);
+  if (location.hostname !== hostname) location.hostname = hostname;
+
   const tvs = await Promise.all(
     host.tvs.map(async (tv) => ({
       ...tv,
