@@ -19,7 +19,7 @@ function bundleInjected() {
       bundle: true,
       minify: true,
       format: 'iife',
-      target: ['chrome90', 'safari16'],
+      target: ['chrome91', 'safari16'],
       legalComments: 'none',
       write: false,
     });
