@@ -9,11 +9,20 @@ import { serviceBrowser } from './serviceBrowser';
 import { createSockets } from './sockets';
 import { createSystem } from './system';
 import { createWifi } from './wifi';
+import { createFilesPorts } from './filesPorts';
+import { createMediaPorts } from './mediaPorts';
+import { createCapturePorts } from './capturePorts';
+import { createTransferPorts } from './transferPorts';
 
 export function createPhonePlatform(): Platform {
   const wifi = createWifi();
+  const sockets = createSockets(wifi);
   return {
-    ...createLan({ sockets: createSockets(wifi), serviceBrowser, fetch, timings }),
+    ...createLan({ sockets, serviceBrowser, fetch, timings }),
+    ...createFilesPorts(),
+    ...createMediaPorts(),
+    ...createCapturePorts(),
+    ...createTransferPorts(sockets, wifi),
     timings,
     repository: asyncStorageRepository,
     system: createSystem(),

@@ -40,6 +40,8 @@ export interface PageViewProps {
   shouldLoad(request: { url: string; isTopFrame: boolean }): boolean;
   /** A page asked for a new window, and none was opened. */
   onOpenWindow(url: string): void;
+  /** The page view cannot show this URL, and saved nothing. */
+  onDownload?(url: string): void;
   onFailure(failure: PageFailure): void;
 }
 

@@ -6,9 +6,13 @@ import type { Permissions } from './permissions';
 import type { Repository } from './repository';
 import type { System } from './system';
 import type { Wifi } from './wifi';
+import type { FilesPorts } from './filesPorts';
+import type { MediaPorts } from './mediaPorts';
+import type { CapturePorts } from './capturePorts';
+import type { TransferPorts } from './transferPorts';
 
 /** All that the app needs from where it runs. An entry point hands it to `App`. */
-export interface Platform {
+export interface Platform extends FilesPorts, MediaPorts, CapturePorts, TransferPorts {
   timings: Timings;
   repository: Repository;
   system: System;

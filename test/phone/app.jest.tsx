@@ -4,9 +4,17 @@ import { areas } from '../../src/app/navigation/areas';
 import { HomeTabs } from '../../src/app/navigation/HomeTabs';
 import { answerRequest, reactNativeModules } from './support/nativeModules';
 import { phone, settle } from './support/phone';
+import { routeParams as filesParams } from './support/files';
+import { routeParams as mediaParams } from './support/media';
+import { routeParams as captureParams } from './support/capture';
+import { routeParams as transferParams } from './support/transfer';
 
 /** For the screens that take any. */
 const params = {
+  ...filesParams,
+  ...mediaParams,
+  ...captureParams,
+  ...transferParams,
   Browser: { url: 'http://127.0.0.1/films' },
 };
 

@@ -5,6 +5,10 @@ import { pagesPart } from './pages';
 import { phonePart } from './phone';
 import { setupPart } from './setup';
 import { tvsPart } from './tvs';
+import { filesPart } from './files';
+import { mediaPart } from './media';
+import { capturePart } from './capture';
+import { transferPart } from './transfer';
 
 export function createParts(context: HostContext) {
   return {
@@ -14,6 +18,10 @@ export function createParts(context: HostContext) {
     phone: phonePart(context),
     setup: setupPart(context),
     tvs: tvsPart(context),
+    files: filesPart(context),
+    media: mediaPart(context),
+    capture: capturePart(context),
+    transfer: transferPart(context),
   };
 }
 

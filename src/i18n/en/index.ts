@@ -1,11 +1,17 @@
 export { browser } from './browser';
+export { capture } from './capture';
 export { castTab } from './castTab';
 export { casting } from './casting';
 export { common } from './common';
+export { files } from './files';
+export { guides } from './guides';
 export { history } from './history';
+export { media } from './media';
 export { notices } from './notices';
 export { picker } from './picker';
 export { remote } from './remote';
+export { settings } from './settings';
+export { transfer } from './transfer';
 export { transport } from './transport';
 export { tv } from './tv';
 export { uploadPage } from './uploadPage';

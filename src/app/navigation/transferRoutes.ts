@@ -1,0 +1,3 @@
+import type { AreaRoutes } from './areaRoutes';
+
+export const transferRoutes: AreaRoutes = {};

@@ -1,0 +1,3 @@
+import type { CapturePorts } from '../ports/capturePorts';
+
+export const createCapturePorts = (): CapturePorts => ({});

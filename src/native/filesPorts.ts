@@ -1,0 +1,3 @@
+import type { FilesPorts } from '../ports/filesPorts';
+
+export const createFilesPorts = (): FilesPorts => ({});

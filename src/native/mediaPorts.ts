@@ -1,0 +1,3 @@
+import type { MediaPorts } from '../ports/mediaPorts';
+
+export const createMediaPorts = (): MediaPorts => ({});

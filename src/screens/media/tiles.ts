@@ -1,0 +1,3 @@
+import type { Tile } from '../cast/TileGrid';
+
+export const mediaTiles: Tile[] = [];
