@@ -1,6 +1,7 @@
 import type { CastProtocol } from '../../ports/castDriver';
 import type { Fetch } from '../../ports/fetch';
 import { readBounded } from '../../shared/readBounded';
+import { followLink } from '../detection/links/follow';
 import type { WebVideo } from '../detection/webVideo';
 import { isStream } from '../devices/suitability';
 import type { LinkCause } from './state';
@@ -19,14 +20,17 @@ function causeOfStatus(status: number): LinkCause | null {
 async function examine(fetch: Fetch, video: WebVideo, protocol: CastProtocol, signal: AbortSignal) {
   const needsCors = protocol === 'cast' && isStream(video.mimeType);
   const headers = { Range: `bytes=0-${FIRST_BYTES - 1}`, ...(needsCors && { Origin: RECEIVER_ORIGIN }) };
-  const response = await fetch(video.mediaUrl, { headers, signal });
+  const request = async (init: RequestInit) =>
+    (await followLink(fetch, video.mediaUrl, video.pageUrl, { ...init, signal }))?.response;
+  const response = await request({ headers });
+  if (!response) return null;
   if (!response.ok) return causeOfStatus(response.status);
   if (WEB_PAGE.test(new TextDecoder().decode(await readBounded(response, FIRST_BYTES)))) return 'notMedia';
 
   const allowedOrigin = response.headers.get('access-control-allow-origin');
   if (needsCors && allowedOrigin !== '*' && allowedOrigin !== RECEIVER_ORIGIN) return 'noCors';
   // Many renderers ask with HEAD first, and give up if that fails.
-  if (protocol === 'dlna' && !(await fetch(video.mediaUrl, { method: 'HEAD', signal })).ok) return 'noHead';
+  if (protocol === 'dlna' && (await request({ method: 'HEAD' }))?.ok === false) return 'noHead';
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { explainFailure } from '../../../src/features/session/explainFailure';
 import { aFilm, inLivingRoom, pass } from './livingRoom';
 
@@ -38,6 +38,14 @@ describe('a video that will not play', () => {
     room.other.script.fails.load = 'mediaUnreachable';
     await room.cast(aFilm('valley', stream));
     expect(room.now().failure.cause).toBe(cause);
+  });
+
+  it('is not looked for inside the home network when a public page named it', async () => {
+    const fetch = vi.fn(answers(302, '', { location: 'http://nas.local/admin' }));
+    const room = await inLivingRoom({ fetch });
+    room.tv.script.fails.load = 'mediaUnreachable';
+    await room.cast();
+    expect(fetch.mock.calls.map(([url]) => url)).toEqual(['http://films.example/valley.mp4']);
   });
 
   it('gets a hint after 3 s and an error after 30 s, which a late start clears', async () => {

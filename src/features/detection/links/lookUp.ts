@@ -2,11 +2,9 @@ import { limits } from '../../../injected/detector/messages';
 import type { Fetch } from '../../../ports/fetch';
 import { readBounded } from '../../../shared/readBounded';
 import { formatOfBytes, formatOfType, isStreamFormat, SNIFF_BYTES } from '../../../shared/videoFormats';
+import { followLink } from './follow';
 import { readManifest, type LinkFacts } from './manifests';
 import { findMp4Length } from './mp4Length';
-import { mayRequest, webUrl } from './urls';
-
-const MAX_REDIRECTS = 5;
 
 type Get = (headers?: Record<string, string>) => Promise<Response>;
 
@@ -36,16 +34,11 @@ async function readReply(response: Response, finalUrl: string, get: Get): Promis
 
 /** Requests the start of a link, as a TV would, to learn what it is. */
 export async function lookUp(fetch: Fetch, link: string, pageUrl: string, signal: AbortSignal): Promise<LinkFacts> {
-  let url = webUrl(link);
-  // Redirects are followed here, so that each step is checked.
-  for (let step = 0; url && step <= MAX_REDIRECTS && mayRequest(url, pageUrl); step++) {
-    const target = url;
-    const get: Get = (headers) => fetch(target, { headers, signal, redirect: 'manual' });
-    const response = await get();
-    if (response.ok) return readReply(response, response.url || url, get);
-    await readBounded(response, 0);
-    if (response.status >= 400) return { isNoVideo: [404, 410].includes(response.status) };
-    url = webUrl(response.headers.get('location') ?? undefined, url);
-  }
-  return {};
+  const reached = await followLink(fetch, link, pageUrl, { signal });
+  if (!reached) return {};
+  const { response, url } = reached;
+  const get: Get = (headers) => fetch(url, { headers, signal, redirect: 'manual' });
+  if (response.ok) return readReply(response, response.url || url, get);
+  await readBounded(response, 0);
+  return { isNoVideo: [404, 410].includes(response.status) };
 }
