@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
-import type { Page } from 'playwright-core';
+import pLimit from 'p-limit';
+import type { CDPSession, Page } from 'playwright-core';
 import type { PageViewProps } from '../../../src/ports/pageView';
 import { installBridge } from './bridge';
 import { followNavigation, guardNavigation, reportFailures } from './navigation';
@@ -29,6 +30,16 @@ function quietly<Args extends unknown[]>(command: (...args: Args) => Promise<unk
   return (...args: Args) => command(...args).then(noop, noop);
 }
 
+/** Chromium drops new pictures while old ones are unacknowledged, so stale ones are dropped here instead. */
+function relayPictures(cdp: CDPSession, { onPicture }: TabListener) {
+  const inOrder = pLimit(1);
+  cdp.on('Page.screencastFrame', ({ data, sessionId }) => {
+    cdp.send('Page.screencastFrameAck', { sessionId }).catch(noop);
+    inOrder.clearQueue();
+    inOrder(() => onPicture(Buffer.from(data, 'base64'))).catch(noop);
+  });
+}
+
 /** Makes a Chromium tab behave as a phone's web view. */
 export async function driveTab(page: Page, { script }: TabOptions, listener: TabListener) {
   const cdp = await page.context().newCDPSession(page);
@@ -36,12 +47,7 @@ export async function driveTab(page: Page, { script }: TabOptions, listener: Tab
   const navigation = followNavigation(cdp, topFrameId, listener);
   const onMessage = (data: string) => navigation.inTurn(() => void listener.onMessage(data));
   reportFailures(page, listener);
-  cdp.on('Page.screencastFrame', ({ data, sessionId }) => {
-    listener
-      .onPicture(Buffer.from(data, 'base64'))
-      .finally(() => cdp.send('Page.screencastFrameAck', { sessionId }))
-      .catch(noop);
-  });
+  relayPictures(cdp, listener);
   await Promise.all([
     cdp.send('Page.enable'),
     guardNavigation(cdp, topFrameId, listener),
