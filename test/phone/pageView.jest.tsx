@@ -18,7 +18,7 @@ function raise(name, nativeEvent) {
 }
 
 function showHome() {
-  const names = ['onMessage', 'onNavigation', 'onProgress', 'onOpenWindow', 'onFailure'];
+  const names = ['onMessage', 'onNavigation', 'onProgress', 'onOpenWindow', 'onDownload', 'onFailure'];
   const listener = { ...Object.fromEntries(names.map((name) => [name, jest.fn()])), shouldLoad: jest.fn(() => false) };
   const ref = createRef();
   render(<WebPageView ref={ref} initialUrl={HOME} script="detect()" {...listener} />);
@@ -65,12 +65,12 @@ test('asks before a jump to another app, and makes none itself', () => {
 });
 
 test('offers a download as a link, and settles back on its page', () => {
-  const { shouldLoad, onNavigation } = showHome();
+  const { onDownload, onNavigation } = showHome();
   const url = `${FILM}.mkv`;
   raise('onLoadingStart', { ...home, url, loading: true });
   raise('onFileDownload', { downloadUrl: url });
   raise('onLoadingProgress', { ...home, loading: undefined, progress: 1 });
-  expect(shouldLoad).toHaveBeenCalledWith({ url, isTopFrame: true });
+  expect(onDownload).toHaveBeenCalledWith(url);
   expect(onNavigation).toHaveBeenLastCalledWith(home);
 });
 

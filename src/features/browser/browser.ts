@@ -58,6 +58,7 @@ export function createBrowser({ fetch, system, notices, recentSites }: Needs): B
       fetch,
       onSeen: (page) => notices.watch(recentSites.visit(page)),
       onVideoLink: () => setSheetOpen(true),
+      onOtherDownload: () => notices.show({ message: t('browser.blocked.download') }),
     });
   const store = createStore<BrowserState>(() => ({
     visit: begin(START_PAGE),

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../ports/events';
 import type { Fetch } from '../../ports/fetch';
 import type { PageFailure, PageNavigation, PageViewHandle, PageViewProps } from '../../ports/pageView';
 import { createPageDetection, isDirectMediaLink, pausePlayersScript, type Findings } from '../detection/pageDetection';
+import { isVideoDownload } from './downloads';
 import { problemOf, type PageProblem } from './pageProblem';
 import { isWebUrl, ruleOnNavigation, ruleOnNewWindow, type Ruling } from './requestRules';
 
@@ -42,9 +43,10 @@ interface Needs {
   fetch: Fetch;
   onSeen(page: PageNavigation): void;
   onVideoLink(): void;
+  onOtherDownload(): void;
 }
 
-export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: Needs): Visit {
+export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink, onOtherDownload }: Needs): Visit {
   const kind = initialUrl === START_PAGE ? 'start' : isDirectMediaLink(initialUrl) ? 'link' : 'page';
   const detection = createPageDetection({ fetch });
   const store = createStore<PageState>(() => ({
@@ -98,6 +100,14 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
     if (problem) store.setState({ problem, loading: false, ...where });
   }
 
+  async function examineDownload(url: string) {
+    store.setState({ loading: false });
+    const isVideo = await isVideoDownload(fetch, url);
+    if (!view.current) return;
+    if (isVideo) obey('video', url);
+    else onOtherDownload();
+  }
+
   function steer(move: (handle: PageViewHandle) => void) {
     pageOfferedVideo = false;
     store.setState({ problem: null, blocked: null });
@@ -148,6 +158,7 @@ export function beginVisit(initialUrl: string, { fetch, onSeen, onVideoLink }: N
       onMessage: detection.receive,
       onNavigation,
       onFailure,
+      onDownload: (url) => void examineDownload(url),
       onProgress: (progress) => store.setState({ progress }),
       shouldLoad(request) {
         const ruling = ruleOnNavigation(request);

@@ -34,6 +34,7 @@ export const browser = {
     popUp: 'Pop-up blocked',
     otherApp: 'Link to another app blocked',
     open: 'Open',
+    download: 'That link is a download, not a video that a TV can open.',
     noApp: 'No app on this phone opens that link.',
   },
   problem: {

@@ -48,8 +48,7 @@ export function usePageEvents(listener: Omit<PageViewProps, 'ref' | 'initialUrl'
       else if (page.current.url) report({ loading: true });
     },
     onShouldStartLoadWithRequest: ({ url, isTopFrame }) => listener.shouldLoad({ url, isTopFrame }),
-    // Nothing is saved. Android asks nothing before a load that the app began, so the link is offered here.
-    onFileDownload: ({ nativeEvent }) => listener.shouldLoad({ url: nativeEvent.downloadUrl, isTopFrame: true }),
+    onFileDownload: ({ nativeEvent }) => listener.onDownload?.(nativeEvent.downloadUrl),
     onOpenWindow: ({ nativeEvent }) => listener.onOpenWindow(nativeEvent.targetUrl),
     onError(event) {
       // Keeps the library's own error page away.

@@ -13,12 +13,15 @@ const CLIP = 'https://cdn.example/clip.mp4';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
+const fetch = async (url) =>
+  new Response('bytes', { headers: { 'content-type': new URL(url).searchParams.get('type') ?? '' } });
+
 async function browsing(url = HOME) {
   const [notices, messages] = [createNotices(), []];
   notices.on('shown', ({ message }) => messages.push(message));
   const system = { openInOtherApp: vi.fn(async () => {}) };
   const recentSites = await openRecentSites(createMemoryRepository());
-  const browser = createBrowser({ fetch: async () => new Response('video bytes'), system, notices, recentSites });
+  const browser = createBrowser({ fetch, system, notices, recentSites });
   browser.open(url);
   const page = mountPage(browser);
   page.navigate({ title: 'Open Films' });
@@ -89,6 +92,16 @@ describe("a video's own link", () => {
     page.shouldLoad({ url: CLIP, isTopFrame: true });
     expect(now().isSheetOpen).toBe(false);
   });
+});
+
+it.each([
+  ['video/mp4', 1, []],
+  ['application/zip', 0, [expect.stringContaining('is a download')]],
+])('lists a download of %s only if it is a video', async (type, listed, said) => {
+  const { page, messages, now } = await browsing();
+  page.onDownload(`${HOME}get?type=${type}`);
+  await vi.advanceTimersByTimeAsync(200);
+  expect([page.videos().length, now().isSheetOpen, messages]).toEqual([listed, listed > 0, said]);
 });
 
 describe('what is blocked', () => {
