@@ -72,7 +72,7 @@ function describeByName(url: string): WebVideo {
 async function describeLink(url: string): Promise<WebVideo> {
   if (/^(video|audio|image)\//.test(mime.getType(new URL(url).pathname) ?? '')) return describeByName(url);
   const { store, addDirectLink, dispose } = createPageDetection({ fetch });
-  addDirectLink(url, { typed: true });
+  addDirectLink(url);
   while (store.getState().settling) await new Promise((changed) => store.subscribe(changed));
   dispose();
   return store.getState().videos[0] ?? describeByName(url);
