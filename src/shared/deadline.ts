@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { CastError } from '../shared/castError';
+import { CastError } from './castError';
 
 /** Stops the wait, not the work. */
 export function withDeadline<Result>(work: Promise<Result>, milliseconds: number): Promise<Result> {

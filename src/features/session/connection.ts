@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
-import pTimeout from 'p-timeout';
 import type { FoundDevice } from '../../ports/castDriver';
 import { CastError, castErrorCode } from '../../shared/castError';
+import { withDeadline } from '../../shared/deadline';
 import type { Tv } from '../devices/tvs';
 import type { SessionCore } from './core';
 
@@ -14,10 +14,7 @@ function withDevice(tv: Tv, found: FoundDevice): Tv {
 async function reach({ drivers, wifi, timings }: SessionCore, device: FoundDevice): Promise<FoundDevice> {
   if (!wifi.getState().address) throw new CastError('noWifi');
   void drivers[device.protocol === 'dlna' ? 'cast' : 'dlna'].disconnect();
-  return pTimeout(drivers[device.protocol].connect(device.id, device), {
-    milliseconds: timings.scanMs + timings.commandMs,
-    message: new CastError('timeout'),
-  });
+  return withDeadline(drivers[device.protocol].connect(device.id, device), timings.scanMs + timings.commandMs);
 }
 
 /** Connects through the first of these devices that answers, finding it again if it has moved. */
@@ -47,7 +44,7 @@ export async function connectTo(
 
 /** Stops the TV that is being left. If it has gone quiet, the next one does not wait for it. */
 export const stopBeforeLeaving = (core: SessionCore): Promise<void> =>
-  pTimeout(
+  withDeadline(
     core.ask((driver) => driver.stop()),
-    { milliseconds: core.timings.slowStartMs },
+    core.timings.slowStartMs,
   ).catch(noop);

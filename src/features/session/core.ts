@@ -1,8 +1,8 @@
-import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 import type { CastDriver, FoundDevice } from '../../ports/castDriver';
 import type { Platform } from '../../ports/platform';
 import { CastError } from '../../shared/castError';
+import { withDeadline } from '../../shared/deadline';
 import type { SavedDevices } from '../devices/savedDevices';
 import type { WatchHistory } from '../history/history';
 import type { Notices } from '../notices/notices';
@@ -54,10 +54,7 @@ export function createSessionCore(needs: SessionNeeds) {
       const protocol = device()?.protocol;
       if (!needs.wifi.getState().address) throw new CastError('noWifi');
       if (!protocol) throw new CastError('unreachable');
-      return pTimeout(request(needs.drivers[protocol]), {
-        milliseconds: needs.timings.commandMs,
-        message: new CastError('timeout'),
-      });
+      return withDeadline(request(needs.drivers[protocol]), needs.timings.commandMs);
     },
   };
 }

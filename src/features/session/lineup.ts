@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../ports/events';
 import type { WebVideo } from '../detection/webVideo';
 import { detailsOf, type Castable, type QueueItem } from '../queue/item';
 import { later, type SessionCore } from './core';
@@ -10,6 +11,8 @@ export interface Playlist {
   has(direction: 'previous' | 'next'): boolean;
   /** Moves along the list. `finished` is a natural end, which may repeat the item. */
   step(direction: 'previous' | 'next' | 'finished'): Castable | null;
+  /** For a list whose `has` can change, as when repeat is switched on. */
+  subscribe?(listener: () => void): Unsubscribe;
 }
 
 export interface CastRequest {
@@ -30,6 +33,21 @@ export function createLineup(core: SessionCore, playback: Playback) {
   const store = createStore<{ request: CastRequest | null }>(() => ({ request: null }));
   const playlist = () => (queue.store.getState().waiting.length > 0 ? undefined : store.getState().request?.playlist);
 
+  let leavePlaylist: Unsubscribe | undefined;
+
+  function setRequest(request: CastRequest | null) {
+    leavePlaylist?.();
+    leavePlaylist = request?.playlist?.subscribe?.(() => store.setState({ request }));
+    store.setState({ request });
+  }
+
+  function queued(direction: 'previous' | 'next' | 'finished') {
+    const { played, current, waiting } = queue.store.getState();
+    if (direction !== 'previous') return waiting[0];
+    // After a restart or a disconnect the cursor's own item is the one that played last.
+    return current && current.id !== core.now().currentItemId ? current : played.at(-1);
+  }
+
   function isAgain({ media, playlist: list }: CastRequest) {
     const { cast } = core.now();
     const sameEntry = media.sourceType === 'web' && media.entryId !== null && media.entryId === cast?.entryId;
@@ -39,12 +57,12 @@ export function createLineup(core: SessionCore, playback: Playback) {
   function cast(request: CastRequest) {
     const { currentItemId } = core.now();
     if (isAgain(request)) queue.remove(({ id }) => id === currentItemId);
-    store.setState({ request });
+    setRequest(request);
     playback.start(queue.insertAsCurrent(request.media), { startSec: request.startSec });
   }
 
   function playQueued(item: QueueItem) {
-    store.setState({ request: null });
+    setRequest(null);
     queue.makeCurrent(item);
     playback.start(item);
   }
@@ -56,8 +74,7 @@ export function createLineup(core: SessionCore, playback: Playback) {
     if (media) cast({ media, playlist: list });
     if (list) return !!media;
 
-    const { played, waiting } = queue.store.getState();
-    const item = direction === 'previous' ? played.at(-1) : waiting[0];
+    const item = queued(direction);
     if (item) playQueued(item);
     return !!item;
   }
@@ -86,10 +103,7 @@ export function createLineup(core: SessionCore, playback: Playback) {
     playQueued,
     step,
 
-    has(direction: 'previous' | 'next'): boolean {
-      const { played, waiting } = queue.store.getState();
-      return playlist()?.has(direction) ?? (direction === 'previous' ? played : waiting).length > 0;
-    },
+    has: (direction: 'previous' | 'next'): boolean => playlist()?.has(direction) ?? !!queued(direction),
 
     /** Loads the current item again, from where it had got to. */
     carryOn(options: StartOptions = {}) {

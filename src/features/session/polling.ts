@@ -17,8 +17,8 @@ export function followTv(
   let pushes = 0;
   let silence: { since: number; misses: number } | null = null;
 
-  function missed(error: unknown, askedAt: number) {
-    silence = { since: silence?.since ?? askedAt, misses: (silence?.misses ?? 0) + 1 };
+  function missed(error: unknown) {
+    silence = { since: silence?.since ?? Date.now(), misses: (silence?.misses ?? 0) + 1 };
     const silentMs = Date.now() - silence.since;
     const timedOutAgain = silence.misses > 1 && castErrorCode(error) === 'timeout';
     if (silence.misses < MISSES_UNTIL_LOST && !timedOutAgain) return { giveUp: false };
@@ -33,7 +33,7 @@ export function followTv(
       silence = null;
       if (!turn.aborted && pushes === pushesBefore) onStatus(status, askedAt);
     } catch (error) {
-      if (turn.aborted || missed(error, askedAt).giveUp) return;
+      if (turn.aborted || missed(error).giveUp) return;
     }
     const intervalMs = core.now().playback === 'paused' ? timings.pausedPollMs : timings.pollMs;
     later(turn, Math.max(0, askedAt + intervalMs - Date.now()), () => void poll());

@@ -32,6 +32,20 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     }
   }
 
+  /** Takes in a TV's first status, and rejoins the cast from before a restart if it is still on. */
+  function takeUp(turn: AbortSignal, status: TvStatus): boolean {
+    const [stored, item] = [storedCast.get(), core.queue.store.getState().current];
+    if (!stored || item?.id !== stored.itemId || !stillHolds(status, stored)) {
+      storedCast.forget();
+      core.dispatch({ type: 'tvReported', status });
+      return false;
+    }
+    const { entryId, url, startSec } = stored;
+    core.dispatch({ type: 'castStarted', cast: { item, entryId, url, startSec } });
+    playback.rejoin(turn, status);
+    return true;
+  }
+
   /** At launch. Nobody asked for this TV, so if it is off there is no error. */
   async function returnToLastTv() {
     const [tv, stored] = [core.savedDevices.lastTv(), storedCast.get()];
@@ -42,16 +56,7 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     const status = await askAgain(turn, tv, stored?.deviceId);
     if (turn.aborted) return;
     if (!status) return core.dispatch({ type: 'disconnected' });
-
-    const item = core.queue.store.getState().current;
-    if (stored && item?.id === stored.itemId && stillHolds(status, stored)) {
-      const { entryId, url, startSec } = stored;
-      core.dispatch({ type: 'castStarted', cast: { item, entryId, url, startSec } });
-      return playback.rejoin(turn, status);
-    }
-    storedCast.forget();
-    if (autoConnect) core.dispatch({ type: 'tvReported', status });
-    else letGo();
+    if (!takeUp(turn, status) && !autoConnect) letGo();
   }
 
   /** Rejoins a cast that lost its TV, but never starts anything by itself. */
@@ -90,5 +95,5 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     for (const driver of Object.values(core.drivers)) void driver.disconnect();
   }
 
-  return { returnToLastTv, rejoinIfLost, retry, letGo };
+  return { takeUp, returnToLastTv, rejoinIfLost, retry, letGo };
 }

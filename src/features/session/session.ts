@@ -45,6 +45,8 @@ export interface CastSession extends Emits<SessionEvents> {
   /** For `canStep`. */
   subscribeToLineup(listener: () => void): Unsubscribe;
   retry(): void;
+  /** Sends the current item again, from where it had got to. */
+  reload(): void;
   dismissFailure(): void;
   /** What could be tried after the current failure, besides Retry. */
   nextSteps(): NextStep[];
@@ -91,6 +93,7 @@ export async function startSession(needs: SessionNeeds): Promise<CastSession> {
     nextSteps: nextSteps.list,
     takeStep: nextSteps.take,
     pause: () => controls.setPlayback('pause'),
+    reload: () => lineup.carryOn({ reconnect: true }),
     retry: () => notices.watch(recovery.retry()),
 
     play() {
@@ -101,7 +104,7 @@ export async function startSession(needs: SessionNeeds): Promise<CastSession> {
     },
 
     subscribeToLineup(listener) {
-      const subscriptions = [queue.store.subscribe(listener), lineup.store.subscribe(listener)];
+      const subscriptions = [store, queue.store, lineup.store].map(({ subscribe }) => subscribe(listener));
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 

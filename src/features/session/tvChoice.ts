@@ -20,9 +20,9 @@ export function createTvChoice(core: SessionCore, lineup: Lineup, recovery: Reco
       });
     });
 
-  async function readVolume(turn: AbortSignal) {
+  async function readStatus(turn: AbortSignal) {
     const status = await core.ask((driver) => driver.getPosition()).catch(noop);
-    if (status && !turn.aborted) core.dispatch({ type: 'tvReported', status });
+    if (status && !turn.aborted) recovery.takeUp(turn, status);
   }
 
   async function connect(tv: Tv): Promise<boolean> {
@@ -46,7 +46,7 @@ export function createTvChoice(core: SessionCore, lineup: Lineup, recovery: Reco
     }
     if (!(await connectTo(core, turn, tv))) return false;
     if (moving) lineup.carryOn();
-    else void readVolume(turn);
+    else void readStatus(turn);
     return true;
   }
 

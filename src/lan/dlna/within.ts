@@ -1,4 +1,4 @@
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 
 /** Rejects with `timeout` after `ms`. However it ends, whatever `work` still has under way is aborted. */
 export async function within<Result>(

@@ -3,7 +3,7 @@ import type { Emits } from '../../ports/events';
 import type { TcpConnection } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 import { createFrameReader, encodeFrame, type Frame } from './frames';
 import { readMessage, type Message } from './messages';
 import { namespaces, PLATFORM_ID, type Command } from './protocol';

@@ -1,7 +1,7 @@
 import { clamp, noop } from 'es-toolkit';
 import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 import { afterAppClosed } from './item';
 import { createLauncher } from './launcher';
 import type { LoadRequest } from './loadCommand';

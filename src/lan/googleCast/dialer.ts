@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import type { FoundDevice } from '../../ports/castDriver';
 import type { Endpoint, Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 import { createChannel, type Channel } from './channel';
 import { canonicalId, describedDevice, endpointOf } from './devices';
 import type { Discovery } from './discovery';

@@ -4,7 +4,7 @@ import type { Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';
 import type { Timings } from '../../shared/timings';
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 import { createControls, type Controls } from './controls';
 import { createDialer } from './dialer';
 import { createDiscovery } from './discovery';

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import type { FoundDevice } from '../../ports/castDriver';
 import { CastError, castErrorCode } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';
-import { withDeadline } from '../deadline';
+import { withDeadline } from '../../shared/deadline';
 import type { Channel } from './channel';
 import type { Call } from './dialer';
 import type { Frame } from './frames';

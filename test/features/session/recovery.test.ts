@@ -97,6 +97,25 @@ describe('after a restart', () => {
     expect(room.now().state).toBe('playing');
   });
 
+  it('picking the TV by hand rejoins too', async () => {
+    const room = await midFilm();
+    room.tv.script.fails.all = 'unreachable';
+    await room.restart();
+    room.tv.script.fails = {};
+    await room.connect();
+    expect(room.now().state).toBe('playing');
+    expect(room.tv.callsTo('load')).toHaveLength(1);
+  });
+
+  it('Previous returns to the item that was cut off', async () => {
+    const room = await midFilm();
+    room.tv.set({ state: 'stopped', stopReason: 'stopped' });
+    await room.restart();
+    room.session.step('previous');
+    await pass(0.6);
+    expect(room.now()).toMatchObject({ state: 'playing', positionSec: 200 });
+  });
+
   it("someone else's film is left alone", async () => {
     const room = await midFilm();
     room.tv.set({ url: 'http://elsewhere.example/news.mp4', positionSec: 30 });
