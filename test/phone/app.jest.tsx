@@ -16,6 +16,7 @@ const params = {
   ...captureParams,
   ...transferParams,
   Browser: { url: 'http://127.0.0.1/films' },
+  Guide: { guide: 'mirroring' },
 };
 
 const routes = areas.flatMap(({ tab, screens = [] }) => [

@@ -1,3 +1,5 @@
 import type { Tile } from '../cast/TileGrid';
 
-export const guidesTiles: Tile[] = [];
+export const guidesTiles: Tile[] = [
+  { label: 'guides.title', icon: 'book', open: (navigation) => navigation.navigate('Guides') },
+];
