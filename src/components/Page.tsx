@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/context';
-import { layout } from '../theme/layout';
+import { layout, useBreakpoints } from '../theme/layout';
 import { sizes, space } from '../theme/tokens';
 import { TvChip } from './casting/TvChip';
 import { IconButton, Text } from './kit';
@@ -17,13 +17,20 @@ interface BodyProps {
   children: ReactNode;
 }
 
+interface TabPageProps extends BodyProps {
+  title: string;
+  /** For content that needs all the height of a phone on its side. */
+  hidesHeaderWhenFlat?: boolean;
+}
+
 /** The frame of a tab: its title and the TV chip. */
-export function TabPage({ title, ...body }: BodyProps & { title: string }) {
+export function TabPage({ title, hidesHeaderWhenFlat, ...body }: TabPageProps) {
+  const { isFlat } = useBreakpoints();
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[styles.header, styles.tabHeader]}>
+      <View style={[styles.header, styles.tabHeader, hidesHeaderWhenFlat && isFlat && styles.hidden]}>
         <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.tabTitle}>
           {title}
         </Text>
@@ -94,6 +101,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.gutter,
   },
   tabHeader: { justifyContent: 'space-between', gap: space.lg },
+  hidden: { display: 'none' },
   tabTitle: { flexShrink: 0, maxWidth: '70%' },
   title: { flexShrink: 1 },
   side: { flexGrow: 1, flexBasis: 0, minWidth: 76, flexDirection: 'row', alignItems: 'center' },

@@ -3,7 +3,12 @@ import { sizes, space } from './tokens';
 
 export function useBreakpoints() {
   const { width, height } = useWindowDimensions();
-  return { isNarrow: width < 360, isShort: height < 680, isTablet: width >= sizes.tablet };
+  return {
+    isNarrow: width < 360,
+    isShort: height < 680,
+    isFlat: height < 480 && width > height,
+    isTablet: width >= sizes.tablet,
+  };
 }
 
 export const layout = StyleSheet.create({

@@ -8,7 +8,7 @@ import { useCastSession, useSession } from '../../features/session/context';
 import { isCasting } from '../../features/session/state';
 import { formatClock, joinDetails } from '../../i18n/format';
 import { themedStyles } from '../../theme/context';
-import { layout } from '../../theme/layout';
+import { layout, useBreakpoints } from '../../theme/layout';
 import { sizes, space } from '../../theme/tokens';
 import { Artwork, Icon, IconButton, ProgressLine, Spinner, Tappable, Text } from '../kit';
 
@@ -18,6 +18,7 @@ export function NowPlayingBar({ atScreenEdge }: { atScreenEdge?: boolean }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { bottom, left, right } = useSafeAreaInsets();
+  const { isNarrow } = useBreakpoints();
   const item = useSession((session) => (isCasting(session) || session.failure ? session.cast?.item : null));
   if (!item) return null;
   const details = detailsOf(item);
@@ -33,7 +34,7 @@ export function NowPlayingBar({ atScreenEdge }: { atScreenEdge?: boolean }) {
           <Artwork
             kind={details.kind}
             uri={details.artworkUri}
-            {...(details.kind === 'video' ? { width: 68 } : { width: 40, aspectRatio: 1 })}
+            {...(details.kind === 'video' && !isNarrow ? { width: 68 } : { width: 40, aspectRatio: 1 })}
           />
           <View style={layout.fill}>
             <Text variant="label" color="onBar" numberOfLines={1}>

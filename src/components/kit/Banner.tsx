@@ -56,6 +56,6 @@ const useStyles = themedStyles((colors) => ({
   problem: { backgroundColor: colors.dangerSoft },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   lines: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', marginTop: -space.sm, marginBottom: -space.md },
+  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginTop: -space.sm, marginBottom: -space.md },
   dismiss: { margin: -space.md },
 }));

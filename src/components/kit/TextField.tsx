@@ -1,13 +1,14 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import type { ReactNode } from 'react';
+import { useRef, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { themedStyles, useColors } from '../../theme/context';
 import { fonts, radius, sizes, space, typeScale } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 interface Props extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   icon?: IconName;
   isInvalid?: boolean;
@@ -15,13 +16,15 @@ interface Props extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, icon, isInvalid, trailing, style, ...input }: Props) {
+export function TextField({ ref, label, icon, isInvalid, trailing, style, ...input }: Props) {
   const styles = useStyles();
   const colors = useColors();
   return (
     <Input isInvalid={isInvalid} style={StyleSheet.flatten([styles.field, style])}>
       {icon && <Icon name={icon} size={18} color="inkMuted" />}
       <InputField
+        // gluestack types this ref as the input's props, though it is the input.
+        ref={ref as ComponentProps<typeof InputField>['ref']}
         aria-label={label}
         placeholderTextColor={colors.inkMuted}
         selectionColor={colors.accent}
@@ -35,17 +38,19 @@ export function TextField({ label, icon, isInvalid, trailing, style, ...input }:
 
 export function SearchField(props: Props & { value: string; onChangeText(text: string): void }) {
   const { t } = useTranslation();
+  const field = useRef<TextInput>(null);
+
+  function startAgain() {
+    props.onChangeText('');
+    field.current?.focus();
+  }
+
   const clear = (
-    <IconButton
-      icon="close-circle"
-      iconSize={18}
-      tone="muted"
-      label={t('common.clearText')}
-      onPress={() => props.onChangeText('')}
-    />
+    <IconButton icon="close-circle" iconSize={18} tone="muted" label={t('common.clearText')} onPress={startAgain} />
   );
   return (
     <TextField
+      ref={field}
       icon="search-outline"
       placeholder={props.label}
       autoCapitalize="none"

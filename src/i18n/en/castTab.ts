@@ -3,7 +3,7 @@ export const castTab = {
   website: { title: 'Website', message: 'Find a video on the web and play it on your TV' },
   invitation: {
     title: 'Connect your TV',
-    message: 'Sofabeam works with smart TVs, Chromecasts and speakers on your Wi-Fi.',
+    message: 'Cast to a smart TV, Chromecast or speaker on your Wi-Fi.',
     action: 'Find my TV',
   },
 } as const;

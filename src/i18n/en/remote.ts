@@ -2,7 +2,7 @@ export const remote = {
   title: 'Remote',
   noTv: {
     title: 'No TV connected',
-    message: 'Connect to a TV to control what it plays from here.',
+    message: 'Connect to a TV, and this phone becomes its remote control.',
     action: 'Connect a TV',
   },
   connecting: 'Connecting to {{tv}}…',

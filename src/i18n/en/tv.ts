@@ -8,7 +8,7 @@ export const tv = {
     showing: 'On the TV',
     paused: 'Paused',
     stopped: 'Stopped',
-    error: 'Needs attention',
+    error: 'Problem',
   },
   openRemote: 'Open the Remote: {{title}}',
   noWifi: { title: 'No Wi-Fi', message: 'Casting needs this phone and your TV on the same Wi-Fi network.' },

@@ -29,7 +29,7 @@ export function BrowserScreen() {
   useSystemBackButton();
 
   return (
-    <TabPage title={t('browser.title')} scrolls={false}>
+    <TabPage hidesHeaderWhenFlat title={t('browser.title')} scrolls={false}>
       <Toolbar />
       <Covered by={isTyping && <AddressSuggestions />}>
         <RenewalBanner />
