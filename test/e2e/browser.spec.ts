@@ -139,4 +139,6 @@ test('a missing page, no connection, a crash and an uncastable video each say so
   await button(page, 'Reload the page').click();
   await button(page, "This video can't be cast").click();
   await expect(page.getByText('there is no link for a TV to open')).toBeVisible();
+  await button(page, 'Try screen mirroring').click();
+  await expect(heading(page, 'Mirroring Guide')).toBeVisible();
 });

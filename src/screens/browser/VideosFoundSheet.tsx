@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
-import { Banner, GroupHeading, Sheet, Text } from '../../components/kit';
+import { Banner, Button, GroupHeading, Sheet, Text } from '../../components/kit';
 import { useBrowser, useBrowserState, useFindings, useVisit } from '../../features/browser/context';
 import type { FoundVideo } from '../../features/detection/pageDetection';
 import { useNotices } from '../../features/notices/context';
@@ -14,6 +14,7 @@ import { FoundVideoItem } from './FoundVideoItem';
 
 export function VideosFoundSheet() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const browser = useBrowser();
   const visit = useVisit();
   const notices = useNotices();
@@ -33,6 +34,11 @@ export function VideosFoundSheet() {
     notices.watch(cast(request));
   }
 
+  function openMirroringGuide() {
+    close();
+    navigation.navigate('Guide', { guide: 'mirroring' });
+  }
+
   const itemOf = (video: FoundVideo) => (
     <FoundVideoItem key={video.mediaUrl} video={video} foundWith={videos} onCast={closeAndCast} />
   );
@@ -41,7 +47,7 @@ export function VideosFoundSheet() {
     <Sheet isOpen={isOpen && isFocused} title={title} onClose={close}>
       {videos.length > 0 && <NoWifiBanner />}
       {main.map(itemOf)}
-      {uncastable && <Uncastable reason={uncastable} isAlone={isOnlyUncastable} />}
+      {uncastable && <Uncastable reason={uncastable} isAlone={isOnlyUncastable} onMirror={openMirroringGuide} />}
       {main.length === 0 && !uncastable && (
         <Banner
           icon="play-circle-outline"
@@ -59,14 +65,20 @@ export function VideosFoundSheet() {
   );
 }
 
-function Uncastable({ reason, isAlone }: { reason: 'blob' | 'drm'; isAlone: boolean }) {
+function Uncastable({ reason, isAlone, onMirror }: { reason: 'blob' | 'drm'; isAlone: boolean; onMirror(): void }) {
   const { t } = useTranslation();
-  if (isAlone) return <Text color="inkMuted">{t(`browser.uncastable.${reason}`)}</Text>;
-  return (
+  const mirror = { label: t('browser.uncastable.mirror'), onPress: onMirror };
+  return isAlone ? (
+    <>
+      <Text color="inkMuted">{t(`browser.uncastable.${reason}`)}</Text>
+      <Button tone="soft" icon="phone-portrait-outline" {...mirror} />
+    </>
+  ) : (
     <Banner
       icon="lock-closed-outline"
       title={t('browser.uncastable.title')}
       message={t(`browser.uncastable.oneMore.${reason}`)}
+      action={mirror}
     />
   );
 }
