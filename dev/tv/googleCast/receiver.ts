@@ -8,7 +8,8 @@ import { noCastQuirks, type CastQuirks } from './quirks';
 import type { CastRequest } from './requests';
 import { createSenders, type Reply } from './senders';
 
-const SLOW_REPLY_MS = 2_000;
+/** Past the 8 s that the app waits. */
+const SLOW_REPLY_MS = 10_000;
 const LONGEST_LOG = 2_000;
 
 type Condition = 'normal' | 'slow' | 'refusing' | 'unplugged';

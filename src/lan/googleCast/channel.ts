@@ -23,6 +23,8 @@ export interface Channel extends Emits<ChannelEvents> {
   /** The destination is known to be gone. */
   forget(destination: string): void;
   isOpen(): boolean;
+  /** A request has timed out, so new ones may be stuck behind it. */
+  hasStalled(): boolean;
   close(): void;
 }
 
@@ -42,6 +44,7 @@ export function createChannel(connection: TcpConnection): Channel {
   let lastHeardAt = Date.now();
   let probe: ReturnType<typeof setTimeout> | undefined;
   let closedBy: CastError | null = null;
+  let hasStalled = false;
 
   function close(reason = new CastError('unreachable', 'The connection to the TV closed')) {
     if (closedBy) return;
@@ -101,7 +104,9 @@ export function createChannel(connection: TcpConnection): Channel {
       pending.set(requestId, { destination, resolve, reject }),
     );
     expectAnswer();
-    return withDeadline(reply, timeoutMs).finally(() => pending.delete(requestId));
+    const timely = withDeadline(reply, timeoutMs);
+    timely.catch(() => (hasStalled = true));
+    return timely.finally(() => pending.delete(requestId));
   }
 
   const heartbeat = setInterval(() => {
@@ -123,5 +128,5 @@ export function createChannel(connection: TcpConnection): Channel {
     }
   });
 
-  return { on: events.on, request, forget, isOpen, close: () => close() };
+  return { on: events.on, request, forget, isOpen, hasStalled: () => hasStalled, close: () => close() };
 }

@@ -148,6 +148,7 @@ export function createTvLink({ dial, state, commandMs }: TvLinkOptions) {
     readMedia,
 
     async check(): Promise<FoundDevice> {
+      if (call?.channel.hasStalled()) call.channel.close();
       if (call?.channel.isOpen()) await readApps();
       return { ...(await open()).device, lastSeen: new Date().toISOString() };
     },
