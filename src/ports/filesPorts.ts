@@ -1,1 +1,7 @@
-export type FilesPorts = object;
+import type { FileAccess } from './fileAccess';
+import type { FileStore } from './fileStore';
+
+export interface FilesPorts {
+  fileStore: FileStore;
+  fileAccess: FileAccess;
+}

@@ -1,0 +1,32 @@
+import { compact } from 'es-toolkit';
+import type { Repository } from '../../ports/repository';
+import { openCollection } from '../storage/collection';
+import { derived } from '../storage/derived';
+import { createNamer } from './names';
+import { folderSchema, mediaFileSchema, type Entry, type FolderId } from './records';
+import { buildTree } from './tree';
+
+export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
+
+/** The records of My Documents. Folders and names exist only here, not on the disk. */
+export async function openCatalogue(repository: Repository) {
+  const [files, folders] = await Promise.all([
+    openCollection(repository, 'files', mediaFileSchema),
+    openCollection(repository, 'folders', folderSchema),
+  ]);
+  const treeForFolders = derived(folders, (allFolders) => derived(files, (all) => buildTree(allFolders, all)));
+  const tree = () => treeForFolders()();
+
+  return {
+    files,
+    folders,
+    tree,
+    find: (ids: readonly string[]): Entry[] => compact(ids.map((id) => files.get(id) ?? folders.get(id))),
+    namerIn: (folderId: FolderId, leaveOut?: Entry) =>
+      createNamer(
+        tree()
+          .childrenOf(folderId)
+          .flatMap((entry) => (entry === leaveOut ? [] : entry.name)),
+      ),
+  };
+}

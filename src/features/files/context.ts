@@ -1,0 +1,22 @@
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { createServiceContext } from '../../shared/serviceContext';
+import type { Documents } from './documents';
+import type { MediaFile } from './records';
+
+export const [DocumentsContext, useDocuments] = createServiceContext<Documents>('Documents');
+
+/** A failure to load shows in the store's status. */
+function useLoadedStore() {
+  const { load, store } = useDocuments();
+  useEffect(() => void load().catch(noop), [load]);
+  return store;
+}
+
+export const useDocumentsStatus = () => useStore(useLoadedStore(), ({ status }) => status);
+
+/** Every file in My Documents, in no order. */
+export const useFiles = (): readonly MediaFile[] => useStore(useLoadedStore(), ({ files }) => files);
+
+export const useTree = () => useStore(useLoadedStore(), ({ tree }) => tree());

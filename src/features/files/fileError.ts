@@ -1,0 +1,30 @@
+import { t } from 'i18next';
+import { StorageError } from '../storage/collection';
+
+export type NameProblem = 'emptyName' | 'forbiddenCharacter' | 'fileNameTooLong' | 'folderNameTooLong';
+
+type FileProblem = NameProblem | 'noSpace' | 'intoItself' | 'gone' | 'unreadable' | 'notSaved' | 'notDeleted';
+
+/** Its message is written for the viewer. */
+export class FileError extends Error {
+  override readonly name = 'FileError';
+  readonly problem: FileProblem;
+
+  constructor(problem: FileProblem, cause?: unknown) {
+    super(t(`files.problems.${problem}`), { cause });
+    this.problem = problem;
+  }
+}
+
+/** As Android, iOS, SQLite and a browser put it. */
+const FULL_DISK = /ENOSPC|no space left|enough space|out of space|disk is full|quota/i;
+
+function isFullDisk(error: unknown): boolean {
+  if (error instanceof StorageError) return isFullDisk(error.cause);
+  return error instanceof Error && FULL_DISK.test(error.message);
+}
+
+/** Names the cause of any failure. `otherwise` is for one that does not tell. */
+export function asFileError(error: unknown, otherwise: FileProblem = 'notSaved'): FileError {
+  return error instanceof FileError ? error : new FileError(isFullDisk(error) ? 'noSpace' : otherwise, error);
+}
