@@ -261,6 +261,9 @@ test.describe('a video that will not play', () => {
     await button(page, /^Cast: /).click();
 
     await expect(page.getByRole('alert')).toContainText('The site refused this link');
+    await button(page, 'Try screen mirroring').click();
+    await expect(heading(page, 'Mirroring Guide')).toBeVisible();
+    await button(page, 'Back').click();
     await button(page, 'Dismiss').click();
     await expect(heading(page, 'Nothing is playing')).toBeVisible();
   });

@@ -8,6 +8,7 @@ export const picker = {
   speaker: 'Speaker',
   lastUsed: 'Last used',
   connected: 'Connected',
+  guide: { title: "Can't see your TV?", message: 'Open the Connect Guide' },
   disconnect: { title: 'Disconnect', message: 'Whatever is on the TV keeps playing' },
   mirrorOnly: {
     title: 'Screen mirroring only',

@@ -26,7 +26,13 @@ export const remote = {
   startOver: 'Start over',
   openPage: 'Open page',
   otherTv: 'Choose another TV',
-  steps: { freshLink: 'Get a fresh link', otherProtocol: 'Try {{protocol}}', otherVideo: "Try the page's next video" },
+  guide: 'Connect Guide',
+  steps: {
+    mirroring: 'Try screen mirroring',
+    freshLink: 'Get a fresh link',
+    otherProtocol: 'Try {{protocol}}',
+    otherVideo: "Try the page's next video",
+  },
   queue: {
     title: 'Queue',
     titleWithCount: 'Queue ({{count}})',

@@ -58,6 +58,8 @@ export function DevicePickerScreen() {
                   title={name}
                   subtitle={joinDetails(model, t('picker.mirrorOnly.message'))}
                   subtitleLines={4}
+                  mark="chevron"
+                  onPress={() => navigation.navigate('Guide', { guide: 'mirroring' })}
                   leading={<IconWell name="copy-outline" color="inkMuted" fill="well" />}
                 />
               ))}
@@ -67,6 +69,13 @@ export function DevicePickerScreen() {
       </View>
       <Group>
         {isSearching && <AddByAddressRow onFound={choose} />}
+        <Row
+          title={t('picker.guide.title')}
+          subtitle={t('picker.guide.message')}
+          leading={<IconWell name="help-circle-outline" />}
+          mark="chevron"
+          onPress={() => navigation.navigate('Guide', { guide: 'connect' })}
+        />
         {connected && (
           <Row
             title={t('picker.disconnect.title')}

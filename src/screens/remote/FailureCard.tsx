@@ -37,13 +37,16 @@ function useNextSteps(): Action[] {
   const isLost = useSession(({ connection, errorCode }) => connection === 'none' && errorCode !== 'noWifi');
   const other = useSession(({ tv, deviceId }) => tv?.devices.find(({ id }) => id !== deviceId)?.protocol ?? 'dlna');
 
-  if (isLost) return [{ label: t('remote.otherTv'), onPress: () => navigation.navigate('DevicePicker') }];
-  return steps
-    .filter((step) => step !== 'mirroring')
-    .map((step) => ({
-      label: t(`remote.steps.${step}`, { protocol: t(`picker.protocol.${other}`) }),
-      onPress: () => session.takeStep(step),
-    }));
+  if (isLost) {
+    return [
+      { label: t('remote.otherTv'), onPress: () => navigation.navigate('DevicePicker') },
+      { label: t('remote.guide'), onPress: () => navigation.navigate('Guide', { guide: 'connect' }) },
+    ];
+  }
+  return steps.map((step) => ({
+    label: t(`remote.steps.${step}`, { protocol: t(`picker.protocol.${other}`) }),
+    onPress: () => (step === 'mirroring' ? navigation.navigate('Guide', { guide: step }) : session.takeStep(step)),
+  }));
 }
 
 const styles = StyleSheet.create({

@@ -40,6 +40,11 @@ const fullHouse = [
 
 export const scenes = [
   { name: 'first launch', arrange: ({ page }) => sees(page, 'Connect your TV') },
+  {
+    name: 'storage that will not open',
+    setup: { launch: false, repository: { readAll: () => Promise.reject(new Error('disk I/O error')) } },
+    arrange: ({ page, host }) => page.goto(host.appUrl).then(() => sees(page, "couldn't open its storage")),
+  },
   { name: 'no Wi-Fi', setup: { hasWifi: false }, arrange: ({ page }) => sees(page, 'No Wi-Fi') },
   remote('now playing', 'Continue watching', {
     history: someEvenings,
