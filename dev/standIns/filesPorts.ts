@@ -1,7 +1,9 @@
 import type { FilesPorts } from '../../src/ports/filesPorts';
 import type { Connection } from './connection';
 import { createFileStore } from './files/fileStore';
+import { createMediaTools } from './files/mediaTools';
 
 export function createFilesPorts(connection: Connection): FilesPorts {
-  return { fileStore: createFileStore(connection), fileAccess: connection.host.files.access };
+  const fileStore = createFileStore(connection);
+  return { fileStore, mediaTools: createMediaTools(fileStore), fileAccess: connection.host.files.access };
 }

@@ -3,9 +3,11 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { createServiceContext } from '../../shared/serviceContext';
 import type { Documents } from './documents';
+import type { Pictures } from './pictures';
 import type { MediaFile } from './records';
 
 export const [DocumentsContext, useDocuments] = createServiceContext<Documents>('Documents');
+export const [PicturesContext, usePictures] = createServiceContext<Pictures>('Pictures');
 
 /** A failure to load shows in the store's status. */
 function useLoadedStore() {

@@ -1,1 +1,3 @@
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+
 export const routeParams = {};
