@@ -7,6 +7,7 @@ import { guideNames, type GuideName } from '../../features/guides/guides';
 import { themedStyles } from '../../theme/context';
 import { layout, useBreakpoints } from '../../theme/layout';
 import { radius, space } from '../../theme/tokens';
+import { Illustration } from './art/Illustration';
 import { TvMakes } from './TvMakes';
 
 export function GuidesScreen() {
@@ -37,6 +38,7 @@ function GuideCard({ guide, sharesRow }: { guide: GuideName; sharesRow: boolean 
   const navigation = useNavigation();
   return (
     <Tappable onPress={() => navigation.navigate('Guide', { guide })} style={[styles.card, sharesRow && layout.fill]}>
+      <Illustration of={guide} style={styles.cover} />
       <Row title={t(`guides.${guide}.title`)} subtitle={t(`guides.${guide}.summary`)} mark="chevron" />
     </Tappable>
   );
@@ -44,6 +46,7 @@ function GuideCard({ guide, sharesRow }: { guide: GuideName; sharesRow: boolean 
 
 const useStyles = themedStyles((colors) => ({
   cards: { gap: space.md },
+  cover: { height: 148 },
   sideBySide: { flexDirection: 'row' },
   card: {
     justifyContent: 'flex-start',

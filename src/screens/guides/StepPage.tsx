@@ -1,12 +1,13 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon, Text } from '../../components/kit';
 import type { StepName } from '../../features/guides/guides';
 import { themedStyles } from '../../theme/context';
 import { layout } from '../../theme/layout';
 import { radius, space } from '../../theme/tokens';
+import { Illustration } from './art/Illustration';
 import { TvMakes } from './TvMakes';
 
 interface Props {
@@ -17,10 +18,14 @@ interface Props {
 }
 
 const swipeToTurn = 48;
+const roomForWords = 450;
 
 export function StepPage({ step, index, total, onTurn }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasList = step === 'stillMissing';
+  const { height } = useWindowDimensions();
+  const pictureHeight = clamp(height - roomForWords, 140, hasList ? 170 : 270);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-space.lg, space.lg])
@@ -33,6 +38,7 @@ export function StepPage({ step, index, total, onTurn }: Props) {
     <ScrollView contentContainerStyle={styles.scroller}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={[layout.column, styles.page]}>
+          <Illustration of={step} style={{ height: pictureHeight, borderRadius: radius.xl }} />
           <View style={styles.words}>
             <StepCount index={index} total={total} />
             <Text role="heading" variant="title" centered>
@@ -41,7 +47,7 @@ export function StepPage({ step, index, total, onTurn }: Props) {
             <Text color="inkMuted" centered>
               {t(`guides.steps.${step}.text`)}
             </Text>
-            {step === 'stillMissing' && <TvMakes />}
+            {hasList && <TvMakes />}
             <View style={styles.tip}>
               <Icon name="bulb-outline" size={20} color="accent" />
               <Text variant="note" style={layout.fill}>
