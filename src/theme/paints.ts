@@ -47,3 +47,11 @@ const paints = {
 
 /** What illustrations are drawn with: the scheme's colours, and those of a living room by day or by night. */
 export const usePaints = () => paints[useScheme()];
+
+const kindColors = {
+  light: { video: palettes.light.accent, audio: '#7d4477', photo: '#4f8a5b', memo: '#e0962f', other: '#a2947f' },
+  dark: { video: palettes.dark.accent, audio: '#d39bcb', photo: '#8bd19f', memo: '#e0705a', other: '#8a7861' },
+};
+
+/** Tells the kinds of file apart in a chart. */
+export const useKindColors = () => kindColors[useScheme()];

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { dependencies } from '../../../package.json';
+import { credits } from '../../../src/features/settings/credits';
+
+const packages = credits.filter(({ url }) => url.includes('/package/'));
+
+test('the credits name every dependency, and no other package', () => {
+  expect(packages.map(({ name }) => name)).toEqual(Object.keys(dependencies).sort());
+});
+
+test('each is credited with the licence that it declares', () => {
+  for (const { name, licence } of packages) {
+    const read = (file) => readFileSync(`node_modules/${name}/${file}`, 'utf8');
+    expect(JSON.parse(read('package.json')).license ?? read('README.md'), name).toContain(licence);
+  }
+});
