@@ -18,14 +18,14 @@ interface Props {
 }
 
 const swipeToTurn = 48;
-const roomForWords = 450;
+const roomForWords = 460;
 
 export function StepPage({ step, index, total, onTurn }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasList = step === 'stillMissing';
   const { height } = useWindowDimensions();
-  const pictureHeight = clamp(height - roomForWords, 140, hasList ? 170 : 270);
+  const pictureHeight = clamp(height - roomForWords, 140, hasList ? 170 : 300);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-space.lg, space.lg])

@@ -31,7 +31,7 @@ export function AboutScreen() {
           {t('settings.about.tagline')}
         </Text>
         <Text variant="label" color="inkMuted" selectable>
-          {t('settings.about.version', { version: Constants.expoConfig?.version })}
+          {t('settings.about.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </View>
       <View>

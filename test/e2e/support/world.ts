@@ -35,6 +35,7 @@ export async function startWorld(page, options = {}) {
     ...home,
     page,
     errors,
+    dataFolder,
     tv: home.tvs[0],
     phone: home.host.controls.phone,
     app: driveApp(page, home),
