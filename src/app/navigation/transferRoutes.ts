@@ -1,3 +1,12 @@
+import { WifiTransferScreen } from '../../screens/transfer/WifiTransferScreen';
 import type { AreaRoutes } from './areaRoutes';
 
-export const transferRoutes: AreaRoutes = {};
+declare module '../../shared/routes' {
+  interface StackParams {
+    WifiTransfer: undefined;
+  }
+}
+
+export const transferRoutes: AreaRoutes = {
+  screens: [{ name: 'WifiTransfer', component: WifiTransferScreen, showsNowPlaying: true }],
+};
