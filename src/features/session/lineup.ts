@@ -83,6 +83,8 @@ export function createLineup(core: SessionCore, playback: Playback) {
 
   /** A photo has no end of its own. One that was cast by itself stays until something is queued behind it. */
   function timePhoto() {
+    const item = core.now().cast?.item;
+    if (!item || detailsOf(item).kind !== 'photo') return;
     later(core.turn(), core.preferences.get().slideshowSec * 1000, () => {
       if (queue.store.getState().waiting.length > 0) return void step('finished');
       if (store.getState().request) return timePhoto();
@@ -92,10 +94,8 @@ export function createLineup(core: SessionCore, playback: Playback) {
   }
 
   playback.on('finished', () => step('finished') || runOut());
-  playback.on('began', () => {
-    const item = core.now().cast?.item;
-    if (item && detailsOf(item).kind === 'photo') timePhoto();
-  });
+  playback.on('began', timePhoto);
+  playback.on('rejoined', timePhoto);
 
   return {
     store,
@@ -105,13 +105,14 @@ export function createLineup(core: SessionCore, playback: Playback) {
 
     has: (direction: 'previous' | 'next'): boolean => playlist()?.has(direction) ?? !!queued(direction),
 
-    /** Loads the current item again, from where it had got to. */
+    /** Loads the current item again, from where it had got to, and by the protocol that was playing it. */
     carryOn(options: StartOptions = {}) {
       const { cast: active } = core.now();
       if (!active) return;
       const isQueued = queue.store.getState().current?.id === active.item.id;
       const item = isQueued ? active.item : queue.insertAsCurrent(active.item);
-      playback.start(item, { startSec: carryOnPoint(active), isSameCast: !active.endedBy, ...options });
+      const protocol = active.confirmedSec === null ? undefined : core.device()?.protocol;
+      playback.start(item, { startSec: carryOnPoint(active), isSameCast: !active.endedBy, protocol, ...options });
     },
   };
 }

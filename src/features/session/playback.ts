@@ -23,6 +23,8 @@ export interface StartOptions {
 
 interface PlaybackEvents {
   began: [];
+  /** A cast that had begun is followed again, in a new turn. */
+  rejoined: [];
   finished: [];
   /** It never began, because its link is dead. */
   linkDied: [];
@@ -76,18 +78,18 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
     if (cast?.endedBy === 'finished') events.emit('finished');
   }
 
-  function watchStart(turn: AbortSignal) {
-    const stillLoading = () => !turn.aborted && core.now().playback === 'loading';
-    async function lookAtLink() {
-      if (!stillLoading()) return;
-      core.dispatch({ type: 'startDragged' });
-      const cause = await diagnose(core, 'neverStarted');
-      // The TV may reach a site that the phone cannot, so that alone does not end the wait.
-      if (stillLoading() && isDeadLink(cause) && cause !== 'siteDown') giveUp('mediaUnreachable', cause);
-    }
-    later(turn, timings.slowStartMs, () => notices.watch(lookAtLink()));
-    return () =>
-      later(turn, timings.playbackStartMs, () => stillLoading() && notices.watch(fail(turn, 'neverStarted')));
+  const stillLoading = (turn: AbortSignal) => !turn.aborted && core.now().playback === 'loading';
+
+  async function lookAtLink(turn: AbortSignal) {
+    if (!stillLoading(turn)) return;
+    core.dispatch({ type: 'startDragged' });
+    const cause = await diagnose(core, 'neverStarted');
+    // The TV may reach a site that the phone cannot, so that alone does not end the wait.
+    if (stillLoading(turn) && isDeadLink(cause) && cause !== 'siteDown') giveUp('mediaUnreachable', cause);
+  }
+
+  function limitStart(turn: AbortSignal) {
+    later(turn, timings.playbackStartMs, () => stillLoading(turn) && notices.watch(fail(turn, 'neverStarted')));
   }
 
   async function linkTo(item: QueueItem) {
@@ -97,24 +99,26 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
     });
   }
 
-  async function load(turn: AbortSignal, item: QueueItem, startSec: number) {
+  async function load(turn: AbortSignal, item: QueueItem, startSec: number, ifUnreachable?: () => Promise<void>) {
     try {
       const { url, mimeType } = await linkTo(item);
       if (turn.aborted) return;
       core.dispatch({ type: 'linkSent', url });
-      const startDeadline = watchStart(turn);
+      later(turn, timings.slowStartMs, () => notices.watch(lookAtLink(turn)));
       await core.ask((driver) => driver.load(url, mimeType, startSec, loadDetailsOf(item)));
-      startDeadline();
+      limitStart(turn);
     } catch (error) {
       const code = castErrorCode(error);
-      if (!turn.aborted && core.now().playback === 'loading') await fail(turn, code);
+      if (turn.aborted) return;
+      if (code === 'unreachable' && ifUnreachable) return ifUnreachable();
+      if (core.now().playback === 'loading') await fail(turn, code);
       // A TV that was only slow may yet play, and that clears the error.
       if (code !== 'timeout') return;
     }
     followTv(core, turn, receive);
   }
 
-  async function start(item: QueueItem, options: StartOptions = {}) {
+  async function start(item: QueueItem, options: StartOptions = {}): Promise<void> {
     const before = core.now();
     const { tv } = before;
     if (!tv) return;
@@ -134,7 +138,9 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
     const isReady = !switches && !options.reconnect && before.connection === 'connected';
     const candidates = options.protocol ? [device] : [...new Set([device, ...tv.devices])];
     if (turn.aborted || !(isReady || (await connectTo(core, turn, tv, candidates)))) return;
-    await load(turn, item, startSec);
+    // An idle TV is not polled. If it has been switched off since, it is now on another port.
+    const findItFirst = () => start(item, { ...options, startSec, isSameCast: true, reconnect: true });
+    await load(turn, item, startSec, isReady ? findItFirst : undefined);
   }
 
   return {
@@ -143,8 +149,12 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
 
     /** Follows a cast that is already on the TV, starting from what it has just said. */
     rejoin(turn: AbortSignal, status: TvStatus) {
+      const hadBegun = isUnderWay(core.now());
       receive(status, Infinity);
+      if (turn.aborted) return;
       followTv(core, turn, receive);
+      if (hadBegun) events.emit('rejoined');
+      else limitStart(turn);
     },
 
     async stop() {

@@ -13,6 +13,10 @@ import { isAbout } from './tvReport';
 const stillHolds = (status: TvStatus, cast: Pick<ActiveCast, 'url'>) =>
   status.state !== 'stopped' && isAbout(status, cast);
 
+/** An item that ran to its end meanwhile is rejoined too, so that it counts as watched and the queue goes on. */
+const canRejoin = (status: TvStatus, cast: ActiveCast) =>
+  stillHolds(status, cast) || (status.stopReason === 'finished' && isAbout(status, cast));
+
 export type Recovery = Awaited<ReturnType<typeof createRecovery>>;
 
 /** Finds the way back to the TV after an error, a lock, a change of network or a restart. */
@@ -59,7 +63,7 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     if (!takeUp(turn, status) && !autoConnect) letGo();
   }
 
-  /** Rejoins a cast that lost its TV, but never starts anything by itself. */
+  /** Rejoins a cast that lost its TV, but never loads it again by itself. */
   async function rejoinIfLost() {
     const session = core.now();
     const { tv, cast, failure } = session;
@@ -67,7 +71,7 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     const turn = core.takeTurn();
     const status = await askAgain(turn, tv, session.deviceId);
     if (!status) return;
-    if (stillHolds(status, cast)) playback.rejoin(turn, status);
+    if (canRejoin(status, cast)) playback.rejoin(turn, status);
     else core.dispatch({ type: 'viewerStopped' });
   }
 
@@ -82,11 +86,13 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
     const turn = core.takeTurn();
     const status = await askAgain(turn, tv, session.deviceId);
     if (!status) return;
-    const isThere = !!cast && stillHolds(status, cast);
-    if (failure.step === 'stop') return isThere ? playback.stop() : undefined;
-    if (isCasting(session) && !isThere) return lineup.carryOn();
-    if (isCasting(session)) playback.rejoin(turn, status);
-    if (failure.step !== 'connect' && failure.step !== 'follow') controls.repeatRefused();
+    if (!cast) takeUp(turn, status);
+    else if (failure.step === 'stop') return stillHolds(status, cast) ? playback.stop() : undefined;
+    else if (isCasting(session)) {
+      if (!canRejoin(status, cast)) return lineup.carryOn();
+      playback.rejoin(turn, status);
+    }
+    if (!turn.aborted && failure.step !== 'connect' && failure.step !== 'follow') controls.repeatRefused();
   }
 
   function letGo() {

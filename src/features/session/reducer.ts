@@ -33,9 +33,10 @@ function failed(session: SessionFacts, failure: Failure): SessionFacts {
     case 'connect':
       return { ...session, failure, playback, slowStart: false, connection: 'none' };
     case 'follow': {
-      // A command that found the TV silent stays the thing to retry.
-      const sameSilence = session.failure?.code === 'timeout' || session.failure?.code === 'unreachable';
-      return { ...session, failure: sameSilence ? session.failure : failure, connection: 'none' };
+      // A failed load, or a command that found the TV silent, stays the thing to retry.
+      const { step, code } = session.failure ?? {};
+      const stands = step === 'load' || code === 'timeout' || code === 'unreachable';
+      return { ...session, failure: stands ? session.failure : failure, connection: 'none' };
     }
     default:
       return { ...session, failure };
@@ -81,7 +82,7 @@ function after(session: SessionFacts, event: SessionEvent): SessionFacts {
         confirmedSec: cast?.reachedStart ? event.positionSec : null,
       });
     case 'viewerStopped':
-      return cast ? { ...ended(session, cast, 'stopped'), failure: null } : session;
+      return cast ? ended(session, cast, 'stopped') : session;
     case 'castDropped':
       return { ...session, ...nothingCast };
     case 'failed':

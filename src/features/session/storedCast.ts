@@ -22,7 +22,7 @@ function recordOf({ cast, deviceId }: Session): StoredCast | undefined {
   return { id: 'cast', deviceId, itemId: item.id, entryId, url, startSec: reachedStart ? 0 : startSec };
 }
 
-/** Notes what is being cast and to which TV, so that the next launch can rejoin it. */
+/** Notes what is being cast and to which TV, so that it can be rejoined, even by the next launch. */
 export async function keepCastStored({ repository, store, notices }: SessionCore) {
   const records = await openCollection(repository, 'cast', storedCastSchema);
   const forget = () => notices.watch(records.remove(records.all().map(({ id }) => id)));
@@ -31,7 +31,8 @@ export async function keepCastStored({ repository, store, notices }: SessionCore
     const record = recordOf(session);
     if (isEqual(record, recordOf(before))) return;
     if (record) notices.watch(records.put([record]));
-    else forget();
+    // A TV that was let go plays on, and picking it again rejoins the film.
+    else if (session.tv) forget();
   });
 
   return { get: () => records.get('cast'), forget };

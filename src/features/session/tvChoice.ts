@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
-import { isSameTv, type Tv } from '../devices/tvs';
+import type { FoundDevice } from '../../ports/castDriver';
+import { groupIntoTvs, isSameTv, type Tv } from '../devices/tvs';
 import { connectTo, stopBeforeLeaving } from './connection';
 import type { SessionCore } from './core';
 import type { Lineup } from './lineup';
@@ -10,6 +11,9 @@ import { carryOnPoint, isCasting } from './state';
 export function createTvChoice(core: SessionCore, lineup: Lineup, recovery: Recovery) {
   const { notices, store } = core;
   let viewerDisconnected = false;
+  let leaving = Promise.resolve();
+  /** Shared, so that casts which wait for the same TV go on in the order in which they were tapped. */
+  let ensuring: Promise<boolean> | null = null;
 
   const connectionSettled = () =>
     new Promise<void>((resolve) => {
@@ -36,18 +40,43 @@ export function createTvChoice(core: SessionCore, lineup: Lineup, recovery: Reco
     }
 
     const turn = core.takeTurn();
-    if (isCasting(before) && before.connection === 'connected') await stopBeforeLeaving(core);
-    if (turn.aborted) return false;
+    if (isCasting(before) && before.connection === 'connected') leaving = stopBeforeLeaving(core);
     core.dispatch({ type: 'disconnected' });
     const moving = before.cast && !before.cast.endedBy ? before.cast : null;
     if (moving) {
       const { item, entryId } = moving;
       core.dispatch({ type: 'castStarted', cast: { item, entryId, url: null, startSec: carryOnPoint(moving) } });
     }
-    if (!(await connectTo(core, turn, tv))) return false;
+    core.dispatch({ type: 'connectStarted', tv });
+    await leaving;
+    if (turn.aborted || !(await connectTo(core, turn, tv))) return false;
     if (moving) lineup.carryOn();
     else void readStatus(turn);
     return true;
+  }
+
+  async function ensureTv(tryLastTv: boolean): Promise<boolean> {
+    const { connection, tv } = core.now();
+    if (connection === 'connecting') await connectionSettled();
+    if (connection !== 'none') return core.now().connection === 'connected';
+
+    const known = tv ?? core.savedDevices.lastTv();
+    // What was playing on a lost TV gives way to the cast that is about to start.
+    recovery.letGo();
+    if (!known || !tryLastTv) return false;
+    if (await connect(known)) return true;
+    if (core.now().failure) recovery.letGo();
+    return false;
+  }
+
+  /** A TV's row can be tapped as soon as one of its protocols has answered. */
+  function addOtherHalf(found: FoundDevice) {
+    const { tv, deviceId, connection } = core.now();
+    if (!tv || !deviceId || connection !== 'connected') return;
+    const [whole, another] = groupIntoTvs([...tv.devices, found]);
+    if (!whole || another) return;
+    core.dispatch({ type: 'connected', tv: whole, deviceId });
+    notices.watch(core.savedDevices.rememberAsLast(whole));
   }
 
   function comeBack() {
@@ -58,23 +87,11 @@ export function createTvChoice(core: SessionCore, lineup: Lineup, recovery: Reco
   comeBack();
   core.system.on('foreground', comeBack);
   core.wifi.subscribe(({ address }) => address && comeBack());
+  for (const driver of Object.values(core.drivers)) driver.on('deviceFound', addOtherHalf);
 
   return {
     connect,
-
-    async ensureTv(tryLastTv: boolean): Promise<boolean> {
-      const { connection, tv } = core.now();
-      if (connection === 'connecting') await connectionSettled();
-      if (connection !== 'none') return core.now().connection === 'connected';
-
-      const known = tv ?? core.savedDevices.lastTv();
-      // What was playing on a lost TV gives way to the cast that is about to start.
-      recovery.letGo();
-      if (!known || !tryLastTv) return false;
-      if (await connect(known)) return true;
-      if (core.now().failure) recovery.letGo();
-      return false;
-    },
+    ensureTv: (tryLastTv: boolean) => (ensuring ??= ensureTv(tryLastTv).finally(() => (ensuring = null))),
 
     disconnect() {
       viewerDisconnected = true;

@@ -10,8 +10,9 @@ const NEAR_TARGET_SEC = 4;
 export const isAbout = (status: TvStatus, { url }: Pick<ActiveCast, 'url'>): boolean =>
   status.url !== null && url !== null && isSameLink(status.url, url);
 
+/** Any failure goes too: a command repeated now would reach a stopped TV, or someone else's film. */
 export function ended(session: SessionFacts, cast: ActiveCast, endedBy: StopReason): SessionFacts {
-  const stopped = { ...session, playback: 'stopped', slowStart: false } as const;
+  const stopped = { ...session, playback: 'stopped', slowStart: false, failure: null } as const;
   if (endedBy !== 'finished')
     return { ...stopped, positionSec: cast.confirmedSec ?? cast.startSec, cast: { ...cast, endedBy } };
   const endSec = session.durationSec || session.positionSec;
@@ -19,7 +20,6 @@ export function ended(session: SessionFacts, cast: ActiveCast, endedBy: StopReas
     ...stopped,
     positionSec: endSec,
     durationSec: endSec,
-    failure: null,
     cast: { ...cast, endedBy, confirmedSec: endSec },
   };
 }
@@ -50,7 +50,6 @@ function underWay(session: SessionFacts, before: ActiveCast, status: TvStatus): 
   return {
     ...session,
     cast,
-    connection: 'connected',
     playback: status.state,
     slowStart: false,
     positionSec: status.positionSec ?? session.positionSec,
@@ -64,6 +63,7 @@ export function afterReport(before: SessionFacts, status: TvStatus): SessionFact
   const session = withSound(before, status);
   const { cast } = session;
   if (!cast || cast.endedBy) return session;
+  const reached = { ...session, connection: 'connected' } as const;
 
   if (status.state === 'stopped') {
     const reason = status.stopReason ?? 'stopped';
@@ -71,10 +71,10 @@ export function afterReport(before: SessionFacts, status: TvStatus): SessionFact
     const isOurs = isUnderWay(session) || (session.playback === 'loading' && isAbout(status, cast));
     // A lost TV that comes back idle was switched off. The error stays, and Retry goes on with the film.
     const wasSwitchedOff = session.connection === 'none' && reason !== 'finished';
-    return isOurs && !wasSwitchedOff ? ended(session, cast, reason) : session;
+    return isOurs && !wasSwitchedOff ? ended(reached, cast, reason) : session;
   }
   if (status.url !== null && !isAbout(status, cast))
-    return isUnderWay(session) ? ended(session, cast, 'replaced') : session;
+    return isUnderWay(session) ? ended(reached, cast, 'replaced') : session;
   if (status.state === 'loading' || (status.url === null && !isUnderWay(session))) return session;
-  return underWay(session, cast, status);
+  return underWay(reached, cast, status);
 }

@@ -154,6 +154,14 @@ describe('choosing a TV', () => {
     expect(room.savedDevices.lastTv().name).toBe('Bedroom');
   });
 
+  it('again after letting it go rejoins the film that it still plays', async () => {
+    const room = await midFilm();
+    room.session.disconnect();
+    await room.connect();
+    expect(room.now().state).toBe('playing');
+    expect(room.tv.callsTo('load')).toHaveLength(1);
+  });
+
   it('and disconnecting leaves the film playing, and stays disconnected', async () => {
     const { tv, session, phone, now } = await midFilm();
     session.disconnect();
