@@ -11,7 +11,29 @@ export interface ChromiumOptions {
   args?: string[];
 }
 
+const unusedFeatures = [
+  // These start two more renderers for each context, which costs as much as starting the app.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium heeds only the last such list, so the rest repeats Playwright's own.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
 const quietFlags = [
+  `--disable-features=${unusedFeatures.join()}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-gpu',
