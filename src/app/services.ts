@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { createNotices } from '../features/notices/notices';
+import { reportUnreadable } from '../features/storage/unreadable';
 import type { Platform } from '../ports/platform';
 import { startBrowserServices } from './browserServices';
 import { startCaptureServices } from './captureServices';
@@ -11,9 +12,11 @@ import { startTransferServices } from './transferServices';
 export type Services = Awaited<ReturnType<typeof startServices>>;
 
 /** Opens what is stored and starts all that lives as long as the app. */
-export async function startServices(platform: Platform) {
+export async function startServices(given: Platform) {
+  const notices = createNotices();
+  const platform: Platform = { ...given, repository: reportUnreadable(given.repository, notices) };
   const casting: CastingServices = await startCastingServices(platform, {
-    notices: createNotices(),
+    notices,
     newId: randomUUID,
     shareFile: (refId) => media.shareFile(refId),
   });

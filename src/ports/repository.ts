@@ -5,7 +5,7 @@ export interface RecordChange {
 }
 
 export interface Repository {
-  /** The collection's records, not yet validated. One that cannot be read is skipped and left in storage. */
+  /** The collection's records, not yet validated. One that cannot be read is null, and is left in storage. */
   readAll(collection: string): Promise<unknown[]>;
   write(collection: string, changes: RecordChange[]): Promise<void>;
 }

@@ -15,9 +15,9 @@ export const asyncStorageRepository: Repository = {
   async readAll(collection) {
     const prefix = keyOf(collection);
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    return (await AsyncStorage.multiGet(keys)).flatMap(([, text]) => {
+    return (await AsyncStorage.multiGet(keys)).map(([, text]) => {
       const [, stored] = attempt(() => envelope.parse(JSON.parse(text ?? '')));
-      return stored ? [stored.record] : [];
+      return stored?.record ?? null;
     });
   },
 

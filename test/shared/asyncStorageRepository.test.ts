@@ -22,7 +22,7 @@ it('stores a versioned key per record, and leaves alone what it cannot read', as
   );
   await asyncStorageRepository.write('queue', [{ id: 'b', value: null }]);
 
-  expect(await asyncStorageRepository.readAll('queue')).toEqual([{ id: 'a' }]);
+  expect(await asyncStorageRepository.readAll('queue')).toEqual([null, null, { id: 'a' }]);
   expect(stored.get('sofabeam/queue/a')).toBe('{"version":1,"record":{"id":"a"}}');
   expect(stored.size).toBe(4);
 });

@@ -18,10 +18,17 @@ export interface Notices extends Emits<{ shown: [notice: Notice] }> {
 
 export function createNotices(): Notices {
   const events = createEmitter<{ shown: [notice: Notice] }>();
-  const show = (notice: Notice) => events.emit('shown', notice);
+  /** What is said at launch waits for the first screen. */
+  let waiting: Notice[] | null = [];
+  const show = (notice: Notice) => void (waiting ? waiting.push(notice) : events.emit('shown', notice));
 
   return {
-    on: events.on,
+    on(name, listener) {
+      const [unsubscribe, held] = [events.on(name, listener), waiting];
+      waiting = null;
+      held?.forEach(show);
+      return unsubscribe;
+    },
     show,
     watch(work) {
       work.catch((error: unknown) => {

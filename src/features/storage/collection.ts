@@ -18,27 +18,34 @@ export interface Collection<Item> {
   subscribe(listener: () => void): Unsubscribe;
 }
 
+export interface WatchedRepository extends Repository {
+  /** Hears how many records each collection left out as it opened. */
+  noteUnreadable?(collection: string, count: number): void;
+}
+
 export async function openCollection<Item extends { id: string }>(
-  repository: Repository,
+  repository: WatchedRepository,
   name: string,
   schema: ZodType<Item>,
 ): Promise<Collection<Item>> {
   type Change = { id: string; value: Item | null };
 
   const stored = new Map<string, Item>();
-  for (const record of await repository.readAll(name)) {
+  const records = await repository.readAll(name);
+  for (const record of records) {
     const { data } = schema.safeParse(record);
     if (data) stored.set(data.id, data);
   }
+  repository.noteUnreadable?.(name, records.length - stored.size);
   const shown = new Map(stored);
   const events = createEmitter<{ changed: [] }>();
   const writing = new Mutex();
   let snapshot: Item[] | null = null;
 
-  function apply(records: Map<string, Item>, changes: Change[]) {
+  function apply(items: Map<string, Item>, changes: Change[]) {
     for (const { id, value } of changes) {
-      if (value) records.set(id, value);
-      else records.delete(id);
+      if (value) items.set(id, value);
+      else items.delete(id);
     }
   }
 
