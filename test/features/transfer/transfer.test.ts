@@ -152,6 +152,18 @@ describe('the server', () => {
     expect(status().phase).toBe('off');
   });
 
+  // Only Linux has a second loopback address.
+  it.runIf(process.platform === 'linux')('follows the phone to a new address in mid-upload', async () => {
+    const { inMidUpload, setWifi, computer, status, jobs, onDisk } = await openTransfer();
+    await inMidUpload();
+    setWifi('127.0.0.2');
+    await (await computer()).send('Holiday.mp4', randomBytes(10));
+
+    expect(status()).toMatchObject({ url: expect.stringContaining('//127.0.0.2:'), wasRestarted: true });
+    expect(jobs()).toMatchObject([{ state: 'done' }, { state: 'failed', failure: 'wifiLost' }]);
+    expect(await onDisk()).toHaveLength(1);
+  });
+
   it('takes no code after ten wrong ones, whatever the Wi-Fi does, until it is switched on again', async () => {
     const { computer, reaches, setWifi, status, switchOn } = await openTransfer();
     const letIn = await computer();
