@@ -1,4 +1,7 @@
 import type { MediaPorts } from '../../src/ports/mediaPorts';
+import { remoteEvents } from '../rpc/sharing';
 import type { Connection } from './connection';
 
-export const createMediaPorts = (_connection: Connection): MediaPorts => ({});
+export const createMediaPorts = ({ host }: Connection): MediaPorts => ({
+  library: { ...host.media, ...remoteEvents<{ changed: [] }>(host.media) },
+});

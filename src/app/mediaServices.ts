@@ -1,14 +1,47 @@
+import { once } from 'es-toolkit';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { MediaContext } from '../features/media/context';
+import type { LocalMedia } from '../features/media/localMedia';
+import { createPlaylist } from '../features/media/playlist';
+import { createLocate } from '../features/media/sources';
+import { startStreaming } from '../features/media/streaming';
+import { MusicContext } from '../features/music/context';
+import { createMusic } from '../features/music/music';
 import type { Platform } from '../ports/platform';
-import { CastError } from '../shared/castError';
 import type { CastingServices } from './castingServices';
 import type { FilesServices } from './filesServices';
-import type { Provider } from './provide';
+import { provide } from './provide';
 
 export type MediaServices = Awaited<ReturnType<typeof startMediaServices>>;
 
-export async function startMediaServices(_platform: Platform, _casting: CastingServices, _files: FilesServices) {
-  const providers: Provider[] = [];
-  const shareFile = (_refId: string): Promise<{ url: string; mimeType: string }> =>
-    Promise.reject(new CastError('fileUnavailable'));
-  return { providers, shareFile };
+// iOS would not let the next song start in the background once the audio session had closed.
+const audioPlayer = once(() => createAudioPlayer(null, { keepAudioSessionActive: true }));
+
+async function claimAudio() {
+  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+  return audioPlayer();
+}
+
+export async function startMediaServices(platform: Platform, casting: CastingServices, { documents }: FilesServices) {
+  const { notices, session, wifi } = casting;
+  const locate = createLocate({ ...platform, documents, notices });
+  const { uprightJpeg } = platform.mediaTools;
+  const shareFile = startStreaming({ ...platform, locate, notices, session, wifi, uprightJpeg });
+  const music = createMusic({ claimAudio, locate, notices, session });
+  const photos = createPlaylist();
+
+  function castRequest(media: LocalMedia, list: readonly LocalMedia[]) {
+    if (media.file.kind === 'audio') return music.castRequest(media, list);
+    if (media.file.kind === 'video') return { media };
+    photos.open(media, list);
+    return { media, playlist: photos };
+  }
+
+  documents.on('removed', (files) => {
+    const refIds = new Set(files.map(({ id }) => id));
+    music.forget(refIds);
+    photos.drop(refIds);
+  });
+
+  return { shareFile, music, providers: [provide(MediaContext, { locate, castRequest }), provide(MusicContext, music)] };
 }

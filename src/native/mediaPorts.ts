@@ -1,3 +1,4 @@
 import type { MediaPorts } from '../ports/mediaPorts';
+import { createDeviceLibrary } from './deviceLibrary';
 
-export const createMediaPorts = (): MediaPorts => ({});
+export const createMediaPorts = (): MediaPorts => ({ library: createDeviceLibrary() });

@@ -1,1 +1,5 @@
-export type MediaPorts = object;
+import type { DeviceLibrary } from './deviceLibrary';
+
+export interface MediaPorts {
+  library: DeviceLibrary;
+}
