@@ -18,7 +18,8 @@ function fromSite(name: string, slug: string, durationSec: number | null = null)
   return { name, durationSec, picture: `${slug}.jpg`, writeTo: (file) => copyFile(source, file) };
 }
 
-const clip = (name: string, slug: string) => fromSite(name, slug, films.find((film) => film.slug === slug)?.durationSec);
+const clip = (name: string, slug: string) =>
+  fromSite(name, slug, films.find((film) => film.slug === slug)?.durationSec);
 
 const song = (name: string, tune: Tune): Sample => ({
   name,

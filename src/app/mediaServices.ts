@@ -22,11 +22,11 @@ async function claimAudio() {
   return audioPlayer();
 }
 
-export async function startMediaServices(platform: Platform, casting: CastingServices, { documents }: FilesServices) {
+export async function startMediaServices(platform: Platform, casting: CastingServices, files: FilesServices) {
+  const { documents, pictures } = files;
   const { notices, session, wifi } = casting;
   const locate = createLocate({ ...platform, documents, notices });
-  const { uprightJpeg } = platform.mediaTools;
-  const shareFile = startStreaming({ ...platform, locate, notices, session, wifi, uprightJpeg });
+  const shareFile = startStreaming({ ...platform, locate, notices, session, wifi, pictures });
   const music = createMusic({ claimAudio, locate, notices, session });
   const photos = createPlaylist();
 
@@ -43,5 +43,9 @@ export async function startMediaServices(platform: Platform, casting: CastingSer
     photos.drop(refIds);
   });
 
-  return { shareFile, music, providers: [provide(MediaContext, { locate, castRequest }), provide(MusicContext, music)] };
+  return {
+    shareFile,
+    music,
+    providers: [provide(MediaContext, { locate, castRequest }), provide(MusicContext, music)],
+  };
 }

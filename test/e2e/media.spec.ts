@@ -25,7 +25,7 @@ test('Acceptance 7: the queue moves on to its second song, then stops', async ({
   await button(page, 'Add to queue').click();
   await button(page, 'Back').click();
   await app.openTab('Remote');
-  await button(page, /^Play( the)? queue/).click();
+  await button(page, 'Play the queue').click();
 
   await letFinish(world, 'Kettle On');
   await letFinish(world, 'Lamplight');
@@ -33,7 +33,12 @@ test('Acceptance 7: the queue moves on to its second song, then stops', async ({
   await remoteShows(page, 'Stopped');
   const { url, ...ended } = tv.player.snapshot();
   expect(ended).toMatchObject({ state: 'stopped', stopReason: 'ended', loadCount: 2 });
-  await soon(() => fetch(url, { method: 'HEAD' }).then(({ status }) => status, () => 'closed')).toBe('closed');
+  await soon(() =>
+    fetch(url, { method: 'HEAD' }).then(
+      ({ status }) => status,
+      () => 'closed',
+    ),
+  ).toBe('closed');
 });
 
 test('a song moves to the TV, where the Music Player’s controls go on driving it', async ({ world, page, tv }) => {
@@ -83,7 +88,12 @@ test('the TV follows a swipe and the slideshow, and a zoomed photo stays', async
 test.describe('as an iPhone, with Google Cast', () => {
   test.use({ setup: { timings, canRunInBackground: false, tvs: [homeTvs.bedroom] } });
 
-  test('a video plays on the phone, and goes on from there on the TV with the screen kept on', async ({ world, page, phone, tv }) => {
+  test('a video plays on the phone, and goes on from there on the TV with the screen kept on', async ({
+    world,
+    page,
+    phone,
+    tv,
+  }) => {
     await openItem(page, 'Videos', 'Apple harvest');
     const video = page.locator('video');
     await soon(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);

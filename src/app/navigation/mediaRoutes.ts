@@ -22,7 +22,11 @@ export const mediaRoutes: AreaRoutes = {
     { name: 'Videos', component: VideosScreen, showsNowPlaying: true },
     { name: 'Music', component: MusicScreen, showsNowPlaying: true },
     { name: 'Photos', component: PhotosScreen, showsNowPlaying: true },
-    { name: 'MusicPlayer', component: MusicPlayerScreen, options: { animation: 'slide_from_bottom', gestureDirection: 'vertical' } },
+    {
+      name: 'MusicPlayer',
+      component: MusicPlayerScreen,
+      options: { animation: 'slide_from_bottom', gestureDirection: 'vertical' },
+    },
     // A swipe back would compete with the scrubber and with the swipe to the previous photo.
     { name: 'VideoPlayer', component: VideoPlayerScreen, options: { animation: 'fade', gestureEnabled: false } },
     { name: 'PhotoViewer', component: PhotoViewerScreen, options: { animation: 'fade', gestureEnabled: false } },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { detailsOf, type Castable } from '../../features/queue/item';
 import { formatClock } from '../../i18n/format';
-import { layout } from '../../theme/layout';
+import { layout, useBreakpoints } from '../../theme/layout';
 import { sizes, space } from '../../theme/tokens';
 import { Icon, ProgressLine, Tappable, Text } from '../kit';
 import { ItemArtwork } from '../media/ItemArtwork';
@@ -29,12 +29,16 @@ export const clockLine = ({ positionSec, durationSec }: Times) =>
 /** One item in the now-playing bar. */
 export function BarFrame({ item, status, openLabel, onOpen, onDismiss, positionSec, durationSec, children }: Props) {
   const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
   const { kind, title } = detailsOf(item);
   return (
     <>
       <View style={[layout.row, styles.content]}>
         <Tappable aria-label={openLabel} onPress={onOpen} style={[layout.row, styles.summary]}>
-          <ItemArtwork item={item} {...(kind === 'video' ? { width: 68 } : { width: 40, aspectRatio: 1 })} />
+          <ItemArtwork
+            item={item}
+            {...(kind === 'video' && !isNarrow ? { width: 68 } : { width: 40, aspectRatio: 1 })}
+          />
           <View style={layout.fill}>
             <Text variant="label" color="onBar" numberOfLines={1}>
               {title}

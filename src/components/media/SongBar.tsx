@@ -26,7 +26,13 @@ export function SongBar() {
       {playback === 'loading' ? (
         <Spinner color="barAccent" />
       ) : (
-        <IconButton tone="bar" icon={command} iconSize={20} label={t(`transport.${command}`)} onPress={phone[command]} />
+        <IconButton
+          tone="bar"
+          icon={command}
+          iconSize={20}
+          label={t(`transport.${command}`)}
+          onPress={phone[command]}
+        />
       )}
     </BarFrame>
   );

@@ -24,7 +24,12 @@ export function TheatreHeader({ title, subtitle, style, children }: ViewProps & 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
-  const padding = { paddingTop: top + space.md, paddingBottom: space.md, paddingLeft: left + space.sm, paddingRight: right + space.gutter };
+  const padding = {
+    paddingTop: top + space.md,
+    paddingBottom: space.md,
+    paddingLeft: left + space.sm,
+    paddingRight: right + space.gutter,
+  };
   return (
     <View style={[layout.row, padding, style]}>
       <IconButton icon="chevron-back" iconSize={24} label={t('common.back')} onPress={navigation.goBack} />

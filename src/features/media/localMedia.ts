@@ -16,13 +16,19 @@ const titleOf = (name: string) =>
   /^(video|audio|image)\//.test(mime.getType(name) ?? '') ? name.replace(/(.)\.\w+$/, '$1') : name;
 
 /** Null for a file that is no video, sound or photo. */
-export function castableOfFile({ id, name, kind, mimeType, durationSec }: MediaFile, title = titleOf(name)): LocalMedia | null {
+export function castableOfFile(
+  { id, name, kind, mimeType, durationSec }: MediaFile,
+  title = titleOf(name),
+): LocalMedia | null {
   if (kind === 'other') return null;
   const file = { title, kind: kind === 'memo' ? 'audio' : kind, mimeType, durationSec, artworkUri: null } as const;
   return { sourceType: 'file', refId: id, file };
 }
 
-export function castableOfLibraryItem({ id, name, durationSec, pictureUri }: LibraryItem, kind: LibraryKind): LocalMedia {
+export function castableOfLibraryItem(
+  { id, name, durationSec, pictureUri }: LibraryItem,
+  kind: LibraryKind,
+): LocalMedia {
   const title = titleOf(name) || t(`remote.kind.${kind}`);
   const file = { title, kind, mimeType: mime.getType(name) ?? '', durationSec, artworkUri: pictureUri };
   return { sourceType: 'file', refId: LIBRARY + id, file };

@@ -27,7 +27,8 @@ export function createPlaylist(playOrder: () => PlayOrder = () => inListOrder): 
   const isCurrent = ({ refId }: LocalMedia) => refId === current?.refId;
 
   function ordered() {
-    if (playOrder().shuffle) shuffled ??= [...listed.filter(isCurrent), ...shuffle(listed.filter((one) => !isCurrent(one)))];
+    if (playOrder().shuffle)
+      shuffled ??= [...listed.filter(isCurrent), ...shuffle(listed.filter((one) => !isCurrent(one)))];
     else shuffled = null;
     return shuffled ?? listed;
   }

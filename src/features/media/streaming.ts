@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { Unsubscribe } from '../../ports/events';
 import type { Platform } from '../../ports/platform';
 import { CastError } from '../../shared/castError';
+import type { Pictures } from '../files/pictures';
 import type { Notices } from '../notices/notices';
 import type { CastSession } from '../session/session';
 import { isCasting, isUnderWay, type Session } from '../session/state';
@@ -14,7 +15,7 @@ interface Needs extends Pick<Platform, 'streamServer' | 'system' | 'timings'> {
   notices: Notices;
   session: CastSession;
   wifi: WifiStatus;
-  uprightJpeg(uri: string): Promise<string>;
+  pictures: Pictures;
 }
 
 /** The file that the TV is reading. A TV that was only slow to start may yet come for it. */
@@ -25,7 +26,7 @@ export function fileBeingServed(session: Session) {
 }
 
 /** Runs the stream server for as long as a file is being cast, and gives the session its `shareFile`. */
-export function startStreaming({ streamServer, system, timings, locate, notices, session, wifi, uprightJpeg }: Needs) {
+export function startStreaming({ streamServer, system, timings, locate, notices, session, wifi, pictures }: Needs) {
   const now = session.store.getState;
   /** Those given out since the server last started. */
   const liveUrls = new Set<string>();
@@ -49,9 +50,9 @@ export function startStreaming({ streamServer, system, timings, locate, notices,
 
   async function shareFile(refId: string) {
     const file = await locate(refId);
-    // A run of quick swipes would otherwise decode every photo at once.
+    // After a run of quick swipes, the photos that were passed are never converted.
     const { uri, mimeType } = await oneAtATime(async () =>
-      stillWanted(refId).kind === 'photo' ? { uri: await uprightJpeg(file.uri), mimeType: 'image/jpeg' } : file,
+      stillWanted(refId).kind === 'photo' ? { uri: await pictures.jpegForTv(file.uri), mimeType: 'image/jpeg' } : file,
     );
     stillWanted(refId);
     if (!system.canRunInBackground) letScreenSleep ??= system.keepScreenAwake();

@@ -73,7 +73,11 @@ export function createPhonePlayer({ locate, notices, claimAudio }: PhonePlayerNe
       audio = player;
       mine.handedOver = true;
       player.replace({ uri: playableUri });
-      player.setActiveForLockScreen(true, { title: track.file.title }, { showSeekBackward: true, showSeekForward: true });
+      player.setActiveForLockScreen(
+        true,
+        { title: track.file.title },
+        { showSeekBackward: true, showSeekForward: true },
+      );
     } catch {
       if (attempt === mine) store.setState({ playback: 'failed' });
     }

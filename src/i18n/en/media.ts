@@ -3,21 +3,30 @@ export const media = {
     title: 'Videos',
     onPhone: 'Play on this phone',
     empty: { title: 'No videos yet', message: 'Videos that you record, import or send over Wi-Fi appear here.' },
-    denied: { title: "Sofabeam can't see your videos", message: 'Allow access to photos and videos in Settings to cast the ones on this phone.' },
+    denied: {
+      title: "Sofabeam can't see your videos",
+      message: 'Allow access to photos and videos in Settings to cast the ones on this phone.',
+    },
     limited: 'Only the videos you chose are shown',
   },
   audio: {
     title: 'Music',
     onPhone: 'Play on this phone',
     empty: { title: 'No music yet', message: 'Songs that you import or send over Wi-Fi appear here.' },
-    denied: { title: "Sofabeam can't see your music", message: 'Allow access to music and audio in Settings to play the songs on this phone.' },
+    denied: {
+      title: "Sofabeam can't see your music",
+      message: 'Allow access to music and audio in Settings to play the songs on this phone.',
+    },
     limited: 'Only the songs you chose are shown',
   },
   photo: {
     title: 'Photos',
     onPhone: 'View on this phone',
     empty: { title: 'No photos yet', message: 'Photos that you take, import or send over Wi-Fi appear here.' },
-    denied: { title: "Sofabeam can't see your photos", message: 'Allow access to photos and videos in Settings to show the ones on this phone.' },
+    denied: {
+      title: "Sofabeam can't see your photos",
+      message: 'Allow access to photos and videos in Settings to show the ones on this phone.',
+    },
     limited: 'Only the photos you chose are shown',
   },
   source: { documents: 'My Documents', library: 'On this phone' },
@@ -59,7 +68,10 @@ export const media = {
     pauseSlideshow: 'Pause slideshow',
     interval: 'Time for each photo',
     seconds: '{{seconds}} s',
-    unreadable: { title: "Couldn't show this photo", message: 'It may be damaged, or not be downloaded to this phone.' },
+    unreadable: {
+      title: "Couldn't show this photo",
+      message: 'It may be damaged, or not be downloaded to this phone.',
+    },
     gone: 'This photo is no longer here',
   },
 } as const;

@@ -33,7 +33,10 @@ export function ListBanners({ list: { kind, access, library, documents, document
           icon="lock-closed-outline"
           title={t(`media.${kind}.denied.title`)}
           message={t(`media.${kind}.denied.message`)}
-          action={{ label: t('common.openSettings'), onPress: () => notices.watch(platform.permissions.openSettings()) }}
+          action={{
+            label: t('common.openSettings'),
+            onPress: () => notices.watch(platform.permissions.openSettings()),
+          }}
         />
       )}
       {access === 'limited' && <LimitedBanner title={t(`media.${kind}.limited`)} onChosen={library.retry} />}
@@ -48,8 +51,16 @@ function LimitedBanner({ title, onChosen }: { title: string; onChosen(): void })
   return (
     <Banner icon="lock-open-outline" title={title}>
       <View style={styles.choices}>
-        <Button tone="link" label={t('media.chooseMore')} onPress={() => notices.watch(library.chooseShared().then(onChosen))} />
-        <Button tone="link" label={t('common.openSettings')} onPress={() => notices.watch(permissions.openSettings())} />
+        <Button
+          tone="link"
+          label={t('media.chooseMore')}
+          onPress={() => notices.watch(library.chooseShared().then(onChosen))}
+        />
+        <Button
+          tone="link"
+          label={t('common.openSettings')}
+          onPress={() => notices.watch(permissions.openSettings())}
+        />
       </View>
     </Banner>
   );
@@ -62,19 +73,35 @@ export function NothingListed({ list: { kind, access, hasLibrary, library, docum
 
   if (library.hasFailed || documentsStatus === 'failed') return null;
   if (access === 'denied') {
-    return <PermissionPanel icon={icon} title={t(`media.${kind}.denied.title`)} message={t(`media.${kind}.denied.message`)} />;
+    return (
+      <PermissionPanel
+        icon={icon}
+        title={t(`media.${kind}.denied.title`)}
+        message={t(`media.${kind}.denied.message`)}
+      />
+    );
   }
   return (
     <StatusPanel
       icon={icon}
       title={t(`media.${kind}.empty.title`)}
       message={hasLibrary ? t(`media.${kind}.empty.message`) : t('media.noMusicLibrary')}
-      action={{ label: t('media.addFiles'), onPress: () => navigation.navigate('Home', { screen: 'Files' }, { pop: true }) }}
+      action={{
+        label: t('media.addFiles'),
+        onPress: () => navigation.navigate('Home', { screen: 'Files' }, { pop: true }),
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   banners: { gap: space.sm },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginLeft: 32, marginTop: -space.lg, marginBottom: -space.md },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xl,
+    marginLeft: 32,
+    marginTop: -space.lg,
+    marginBottom: -space.md,
+  },
 });

@@ -88,6 +88,13 @@ function PhotoTile({ item: { media }, actions }: ItemProps) {
 const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', gap: space.xs, paddingBottom: space.xs },
   photo: { borderRadius: radius.sm },
-  more: { position: 'absolute', top: 0, right: 0, padding: space.xs, alignItems: 'flex-end', justifyContent: 'flex-start' },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: space.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-start',
+  },
   dots: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.scrim },
 }));

@@ -43,7 +43,13 @@ function MediaListScreen({ kind }: { kind: LibraryKind }) {
         renderItem={({ item }) => <MediaLine line={item} columns={columns} actions={actions} />}
         ListHeaderComponent={<ListBanners list={list} />}
         ListEmptyComponent={isLoading ? null : <NothingListed list={list} />}
-        ListFooterComponent={expectsMore ? <View style={styles.more}><Spinner /></View> : null}
+        ListFooterComponent={
+          expectsMore ? (
+            <View style={styles.more}>
+              <Spinner />
+            </View>
+          ) : null
+        }
       />
     </StackPage>
   );

@@ -11,7 +11,10 @@ const grooves = [20, 23, 26, 29, 32, 35];
 export function Cover({ size }: { size: number }) {
   const { accentSoft, barAccent, onBar, onBarAccent } = useColors();
   return (
-    <View aria-hidden style={[layout.centered, styles.sleeve, { width: size, height: size, backgroundColor: accentSoft }]}>
+    <View
+      aria-hidden
+      style={[layout.centered, styles.sleeve, { width: size, height: size, backgroundColor: accentSoft }]}
+    >
       <Svg viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle cx={50} cy={50} r={62} fill={barAccent} opacity={0.1} />
         <Circle cx={50} cy={50} r={49} fill={barAccent} opacity={0.14} />
@@ -19,7 +22,11 @@ export function Cover({ size }: { size: number }) {
         {grooves.map((groove) => (
           <Circle key={groove} cx={50} cy={50} r={groove} fill="none" stroke={onBar} strokeWidth={0.25} opacity={0.2} />
         ))}
-        <Path d="M50 50 63 14.3A38 38 0 0 1 79.1 25.6ZM50 50 37 85.7A38 38 0 0 1 20.9 74.4Z" fill={onBar} opacity={0.08} />
+        <Path
+          d="M50 50 63 14.3A38 38 0 0 1 79.1 25.6ZM50 50 37 85.7A38 38 0 0 1 20.9 74.4Z"
+          fill={onBar}
+          opacity={0.08}
+        />
         <Circle cx={50} cy={50} r={15} fill={barAccent} />
       </Svg>
       <View>

@@ -26,14 +26,29 @@ export function DeckControls({ deck }: { deck: Deck }) {
   return (
     <View style={styles.controls}>
       <Progress deck={deck} />
-      <TransportControls main={main} can={can} onMain={main === 'pause' ? controls.pause : controls.play} onStep={controls.step} />
+      <TransportControls
+        main={main}
+        can={can}
+        onMain={main === 'pause' ? controls.pause : controls.play}
+        onStep={controls.step}
+      />
       <View style={layout.row}>
-        <IconButton icon="shuffle" label={t('media.player.shuffle')} {...toggle(shuffle)} onPress={music.toggleShuffle} />
+        <IconButton
+          icon="shuffle"
+          label={t('media.player.shuffle')}
+          {...toggle(shuffle)}
+          onPress={music.toggleShuffle}
+        />
         <Text variant="caption" color="inkMuted" centered numberOfLines={1} style={layout.fill}>
           {repeat === 'one' && can.reorder ? t('media.player.repeatsSong') : upNext}
         </Text>
         <View>
-          <IconButton icon="repeat" label={t(`media.player.repeat.${repeat}`)} {...toggle(repeat !== 'off')} onPress={music.cycleRepeat} />
+          <IconButton
+            icon="repeat"
+            label={t(`media.player.repeat.${repeat}`)}
+            {...toggle(repeat !== 'off')}
+            onPress={music.cycleRepeat}
+          />
           {repeat === 'one' && (
             <View aria-hidden style={styles.once}>
               <Tag label="1" color="onAccent" fill="accent" />
@@ -48,7 +63,14 @@ export function DeckControls({ deck }: { deck: Deck }) {
 /** Apart from the other controls, so that only this repaints as the seconds pass. */
 function Progress({ deck }: { deck: Deck }) {
   const [positionSec, durationSec] = [useTimeline(deck, 'positionSec'), useTimeline(deck, 'durationSec')];
-  return <SeekBar positionSec={positionSec} durationSec={durationSec} disabled={!deck.can.seek} onSeek={deck.controls.seek} />;
+  return (
+    <SeekBar
+      positionSec={positionSec}
+      durationSec={durationSec}
+      disabled={!deck.can.seek}
+      onSeek={deck.controls.seek}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -55,7 +55,10 @@ export function MusicPlayerScreen() {
             icon="musical-notes-outline"
             title={t('media.player.idle.title')}
             message={t('media.player.idle.message')}
-            action={{ label: t('media.player.idle.action'), onPress: () => navigation.navigate('Music', undefined, { pop: true }) }}
+            action={{
+              label: t('media.player.idle.action'),
+              onPress: () => navigation.navigate('Music', undefined, { pop: true }),
+            }}
           />
         )}
       </ScrollView>
@@ -76,7 +79,14 @@ function Track({ deck }: { deck: Deck }) {
   return (
     <View style={styles.track}>
       {tvFailed && <TvTrouble />}
-      {isUnplayable && <Banner tone="problem" icon="alert-circle" title={t('media.unplayable.title')} message={t('media.unplayable.message')} />}
+      {isUnplayable && (
+        <Banner
+          tone="problem"
+          icon="alert-circle"
+          title={t('media.unplayable.title')}
+          message={t('media.unplayable.message')}
+        />
+      )}
       {!tvFailed && !isUnplayable && coverSize > sizes.touch && <Cover size={coverSize} />}
       <View style={styles.names}>
         <Text role="heading" aria-live="polite" variant="title" centered numberOfLines={2}>

@@ -17,7 +17,12 @@ export interface Deck {
   isUnplayable: boolean;
   upNext: string | null;
   can: { main: boolean; seek: boolean; previous: boolean; next: boolean; reorder: boolean };
-  controls: { play(): void; pause(): void; seek(positionSec: number): void; step(direction: 'previous' | 'next'): void };
+  controls: {
+    play(): void;
+    pause(): void;
+    seek(positionSec: number): void;
+    step(direction: 'previous' | 'next'): void;
+  };
 }
 
 function useNeighbour(playlist: LocalPlaylist, direction: 'previous' | 'next') {
@@ -38,7 +43,13 @@ function usePhoneDeck(): Deck | null {
     main: playback === 'loading' ? playback : playback === 'playing' ? 'pause' : 'play',
     isUnplayable: playback === 'failed',
     upNext: upNextLine(next),
-    can: { main: true, seek: playback === 'playing' || playback === 'paused', previous: !!previous, next: !!next, reorder: true },
+    can: {
+      main: true,
+      seek: playback === 'playing' || playback === 'paused',
+      previous: !!previous,
+      next: !!next,
+      reorder: true,
+    },
     controls: phone,
   };
 }
@@ -59,7 +70,9 @@ function useTvDeck(): Deck | null {
     tvName: tv.name,
     main: playback === 'loading' ? playback : playback === 'playing' ? 'pause' : 'play',
     isUnplayable: false,
-    upNext: queued ? t('media.player.queuedNext', { title: detailsOf(queued).title }) : upNextLine(walksList && next ? listedNext : null),
+    upNext: queued
+      ? t('media.player.queuedNext', { title: detailsOf(queued).title })
+      : upNextLine(walksList && next ? listedNext : null),
     can: { main: playPause, seek, previous, next, reorder: walksList },
     controls: session,
   };

@@ -23,14 +23,24 @@ export function PhotoPager({ photos, ...paging }: Omit<Paging, 'count'> & { phot
     paging.onZoom();
   }
 
-  const { gesture, ...motion } = usePagerGestures({ ...paging, onZoom, count: photos.length }, frame, aspects[currentId]);
+  const { gesture, ...motion } = usePagerGestures(
+    { ...paging, onZoom, count: photos.length },
+    frame,
+    aspects[currentId],
+  );
   const first = Math.max(0, index - 1);
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={[StyleSheet.absoluteFill, styles.frame]}>
         {photos.slice(first, index + 2).map((photo, offset) => (
-          <Slide key={photo.refId} {...motion} place={first + offset} width={frame.width} isCurrent={photo.refId === currentId}>
+          <Slide
+            key={photo.refId}
+            {...motion}
+            place={first + offset}
+            width={frame.width}
+            isCurrent={photo.refId === currentId}
+          >
             <Photo
               photo={photo}
               isZoomed={photo.refId === zoomedId}
@@ -62,7 +72,15 @@ function Slide({ position, zoom, place, width, isCurrent, children }: SlideProps
   );
 }
 
-function Photo({ photo, isZoomed, onAspect }: { photo: LocalMedia; isZoomed: boolean; onAspect(aspect: number): void }) {
+function Photo({
+  photo,
+  isZoomed,
+  onAspect,
+}: {
+  photo: LocalMedia;
+  isZoomed: boolean;
+  onAspect(aspect: number): void;
+}) {
   const { t } = useTranslation();
   const documents = useDocuments();
   const [hasFailed, setFailed] = useState(false);
@@ -70,7 +88,13 @@ function Photo({ photo, isZoomed, onAspect }: { photo: LocalMedia; isZoomed: boo
   const uri = file ? documents.playableUriOf(file) : photo.file.artworkUri;
 
   if (hasFailed || !uri) {
-    return <StatusPanel icon="image-outline" title={t('media.viewer.unreadable.title')} message={t('media.viewer.unreadable.message')} />;
+    return (
+      <StatusPanel
+        icon="image-outline"
+        title={t('media.viewer.unreadable.title')}
+        message={t('media.viewer.unreadable.message')}
+      />
+    );
   }
   return (
     <>
@@ -92,5 +116,12 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   slide: { pointerEvents: 'none' },
   // A picture is decoded at its view's size. Twice that is sharp under a zoom, where the whole photo may not fit in memory.
-  sharper: { position: 'absolute', left: '-50%', top: '-50%', width: '200%', height: '200%', transform: [{ scale: 0.5 }] },
+  sharper: {
+    position: 'absolute',
+    left: '-50%',
+    top: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{ scale: 0.5 }],
+  },
 });

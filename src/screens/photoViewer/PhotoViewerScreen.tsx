@@ -72,12 +72,21 @@ function Viewer(params: StackRoutes['PhotoViewer']) {
     );
   }
 
-  const place = t(hasMore ? 'media.viewer.placeAmongMore' : 'media.viewer.place', { place: index + 1, total: photos.length });
+  const place = t(hasMore ? 'media.viewer.placeAmongMore' : 'media.viewer.place', {
+    place: index + 1,
+    total: photos.length,
+  });
   const castPhoto = () => notices.watch(cast(castRequest(photo, photos), { stayHere: true }));
 
   return (
     <>
-      <PhotoPager photos={photos} index={index} onTurn={(by) => show(index + by)} onTap={() => setShowsControls(!showsControls)} onZoom={slideshow.stop} />
+      <PhotoPager
+        photos={photos}
+        index={index}
+        onTurn={(by) => show(index + by)}
+        onTap={() => setShowsControls(!showsControls)}
+        onZoom={slideshow.stop}
+      />
       {(showsControls || tv?.state === 'error') && (
         <>
           <TheatreHeader
@@ -86,7 +95,13 @@ function Viewer(params: StackRoutes['PhotoViewer']) {
             style={styles.bar}
           >
             {tv ? (
-              <Button tone="soft" icon="stop" label={t('transport.stop')} spokenLabel={t('media.viewer.stopCasting')} onPress={tv.state === 'error' ? session.dismissFailure : session.stop} />
+              <Button
+                tone="soft"
+                icon="stop"
+                label={t('transport.stop')}
+                spokenLabel={t('media.viewer.stopCasting')}
+                onPress={tv.state === 'error' ? session.dismissFailure : session.stop}
+              />
             ) : (
               <Button icon="tv" label={t('media.cast')} disabled={!hasWifi} onPress={castPhoto} />
             )}
@@ -95,7 +110,12 @@ function Viewer(params: StackRoutes['PhotoViewer']) {
             <View style={[layout.column, styles.controls]}>
               {tv && <TvTrouble />}
               <View style={layout.row}>
-                <IconButton icon="arrow-back" label={t('media.viewer.previous')} disabled={index === 0} onPress={() => show(index - 1)} />
+                <IconButton
+                  icon="arrow-back"
+                  label={t('media.viewer.previous')}
+                  disabled={index === 0}
+                  onPress={() => show(index - 1)}
+                />
                 <IconButton
                   tone={slideshow.isOn ? 'primary' : 'quiet'}
                   icon={slideshow.isOn ? 'pause' : 'play'}
@@ -104,7 +124,12 @@ function Viewer(params: StackRoutes['PhotoViewer']) {
                   onPress={slideshow.toggle}
                 />
                 <IntervalChoice />
-                <IconButton icon="arrow-forward" label={t('media.viewer.next')} disabled={index === photos.length - 1} onPress={() => show(index + 1)} />
+                <IconButton
+                  icon="arrow-forward"
+                  label={t('media.viewer.next')}
+                  disabled={index === photos.length - 1}
+                  onPress={() => show(index + 1)}
+                />
               </View>
             </View>
           </View>

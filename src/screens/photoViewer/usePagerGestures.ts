@@ -19,7 +19,11 @@ const glide = { duration: motionMs };
 const GIVE = 0.15;
 
 /** Swipe, pinch, double tap and drag. `position` is in pages, and `aspect` is the current photo's, once known. */
-export function usePagerGestures({ index, count, onTurn, onTap, onZoom }: Paging, frame: { width: number; height: number }, aspect = frame.width / frame.height) {
+export function usePagerGestures(
+  { index, count, onTurn, onTap, onZoom }: Paging,
+  frame: { width: number; height: number },
+  aspect = frame.width / frame.height,
+) {
   const { width, height } = frame;
   const fitted = { width: Math.min(width, height * aspect), height: Math.min(height, width / aspect) };
   const position = useSharedValue(index);
@@ -40,7 +44,11 @@ export function usePagerGestures({ index, count, onTurn, onTap, onZoom }: Paging
     'worklet';
     const { scale, x, y } = zoom.get();
     const factor = target / scale;
-    return framed(target, offsetAfterZoom(x, pointX - width / 2, factor), offsetAfterZoom(y, pointY - height / 2, factor));
+    return framed(
+      target,
+      offsetAfterZoom(x, pointX - width / 2, factor),
+      offsetAfterZoom(y, pointY - height / 2, factor),
+    );
   }
 
   const drag = Gesture.Pan()
@@ -72,5 +80,9 @@ export function usePagerGestures({ index, count, onTurn, onTap, onZoom }: Paging
 
   const tap = Gesture.Tap().onStart(() => scheduleOnRN(onTap));
 
-  return { gesture: Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap)), position, zoom };
+  return {
+    gesture: Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap)),
+    position,
+    zoom,
+  };
 }

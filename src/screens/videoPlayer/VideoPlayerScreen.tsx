@@ -66,7 +66,11 @@ function Screening({ media, uri }: { media: LocalMedia; uri: string }) {
         <Button icon="tv" label={t('media.cast')} disabled={!hasWifi} onPress={carryOnOnTv} />
       </TheatreHeader>
       <View style={[layout.fill, { marginBottom: bottom }]}>
-        {status === 'error' ? <Unplayable /> : <VideoView player={player} contentFit="contain" nativeControls style={styles.video} />}
+        {status === 'error' ? (
+          <Unplayable />
+        ) : (
+          <VideoView player={player} contentFit="contain" nativeControls style={styles.video} />
+        )}
       </View>
     </>
   );
@@ -74,7 +78,14 @@ function Screening({ media, uri }: { media: LocalMedia; uri: string }) {
 
 function Unplayable() {
   const { t } = useTranslation();
-  return <StatusPanel tone="problem" icon="film-outline" title={t('media.unplayable.title')} message={t('media.unplayable.message')} />;
+  return (
+    <StatusPanel
+      tone="problem"
+      icon="film-outline"
+      title={t('media.unplayable.title')}
+      message={t('media.unplayable.message')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ video: { position: 'absolute', width: '100%', height: '100%' } });

@@ -1,10 +1,12 @@
 import { heading, listed, openItem } from '../support/media';
 import { button } from '../support/watching';
 
-const openList = (list, waitFor) => async ({ page }) => {
-  await button(page, list).click();
-  await waitFor(page).waitFor();
-};
+const openList =
+  (list, waitFor) =>
+  async ({ page }) => {
+    await button(page, list).click();
+    await waitFor(page).waitFor();
+  };
 
 export const scenes = [
   { name: 'videos', arrange: openList('Videos', (page) => listed(page, 'Apple harvest')) },

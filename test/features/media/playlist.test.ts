@@ -4,8 +4,12 @@ import { createPlaylist } from '../../../src/features/media/playlist';
 function opened(first, names, order = {}) {
   const settings = { shuffle: false, repeat: 'off', ...order };
   const playlist = createPlaylist(() => settings);
-  playlist.open({ refId: first }, [...names].map((refId) => ({ refId })));
-  const walk = (direction, steps) => Array.from({ length: steps }, () => playlist.step(direction)?.refId ?? '-').join('');
+  playlist.open(
+    { refId: first },
+    [...names].map((refId) => ({ refId })),
+  );
+  const walk = (direction, steps) =>
+    Array.from({ length: steps }, () => playlist.step(direction)?.refId ?? '-').join('');
   return { playlist, settings, walk };
 }
 

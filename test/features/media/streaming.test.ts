@@ -34,7 +34,7 @@ async function serving({ canRunInBackground = true, locateSec = 0 } = {}) {
       streamServer,
       timings: standardTimings,
       system: { on: system.on, canRunInBackground, keepScreenAwake },
-      uprightJpeg: async (uri) => `${uri}.jpg`,
+      pictures: { jpegForTv: async (uri) => `${uri}.jpg` },
       async locate(refId) {
         await new Promise((resolve) => setTimeout(resolve, locateSec * 1000));
         if (refId === 'gone') throw new Error('No such file');
@@ -118,17 +118,20 @@ test.each([
   expect(room.now()).toMatchObject({ state: 'playing', cast: { url: link, startSec: 0 } });
 });
 
-test.each(['playing', 'paused'])('at a new address the TV gets a new link, at the same place and still %s', async (state) => {
-  const room = await serving();
-  await room.cast(aSong('one'));
-  room.tv.push({ state, positionSec: 200 });
-  room.phone.setWifi(null);
-  room.phone.setWifi('192.0.2.99');
-  await pass(2);
+test.each(['playing', 'paused'])(
+  'at a new address the TV gets a new link, at the same place and still %s',
+  async (state) => {
+    const room = await serving();
+    await room.cast(aSong('one'));
+    room.tv.push({ state, positionSec: 200 });
+    room.phone.setWifi(null);
+    room.phone.setWifi('192.0.2.99');
+    await pass(2);
 
-  expect(room.link()).toContain('//192.0.2.99:');
-  expect(room.now()).toMatchObject({ state, cast: { startSec: 200 } });
-});
+    expect(room.link()).toContain('//192.0.2.99:');
+    expect(room.now()).toMatchObject({ state, cast: { startSec: 200 } });
+  },
+);
 
 test('after a restart the TV gets a living link, at the place that it had reached', async () => {
   const room = await serving();

@@ -35,7 +35,8 @@ function createAudio() {
 async function listening(first = songs[0], list = songs) {
   const room = await inLivingRoom();
   const audio = createAudio();
-  const locate = async (refId) => (refId === 'gone' ? Promise.reject(new Error('No such file')) : { playableUri: refId });
+  const locate = async (refId) =>
+    refId === 'gone' ? Promise.reject(new Error('No such file')) : { playableUri: refId };
   const music = createMusic({ ...room, locate, claimAudio: async () => audio });
   music.phone.start(first, list);
   await pass(0.1);
@@ -72,7 +73,10 @@ test('two quick taps on Next load only the song that they reach', async () => {
 
 test('follows a pause and a seek from the lock screen', async () => {
   const { audio, after } = await listening();
-  expect(await after(() => audio.report({ playing: false, currentTime: 42 }))).toMatchObject({ playback: 'paused', positionSec: 42 });
+  expect(await after(() => audio.report({ playing: false, currentTime: 42 }))).toMatchObject({
+    playback: 'paused',
+    positionSec: 42,
+  });
 });
 
 test('a pause while a song loads keeps it silent', async () => {
