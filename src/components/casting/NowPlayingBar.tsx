@@ -2,69 +2,62 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { detailsOf, type ItemDetails } from '../../features/queue/item';
+import { usePhoneSound } from '../../features/music/context';
+import { detailsOf, type QueueItem } from '../../features/queue/item';
 import { usableControls } from '../../features/remote/usableControls';
 import { useCastSession, useSession } from '../../features/session/context';
 import { isCasting } from '../../features/session/state';
-import { formatClock, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import { themedStyles } from '../../theme/context';
-import { layout, useBreakpoints } from '../../theme/layout';
-import { sizes, space } from '../../theme/tokens';
-import { Artwork, Icon, IconButton, ProgressLine, Spinner, Tappable, Text } from '../kit';
+import { Icon, IconButton, Spinner } from '../kit';
+import { SongBar } from '../media/SongBar';
+import { BarFrame, clockLine } from './BarFrame';
 
 /** `atScreenEdge` is for a screen with no tab bar beneath. */
 export function NowPlayingBar({ atScreenEdge }: { atScreenEdge?: boolean }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const { bottom, left, right } = useSafeAreaInsets();
-  const { isNarrow } = useBreakpoints();
   const item = useSession((session) => (isCasting(session) || session.failure ? session.cast?.item : null));
-  if (!item) return null;
-  const details = detailsOf(item);
+  const hasSong = usePhoneSound(({ track }) => track !== null);
+  if (!item && !hasSong) return null;
 
   return (
     <View style={[styles.bar, { paddingLeft: left, paddingRight: right, paddingBottom: atScreenEdge ? bottom : 0 }]}>
-      <View style={[layout.row, styles.content]}>
-        <Tappable
-          aria-label={t('tv.openRemote', { title: details.title })}
-          onPress={() => navigation.navigate('Home', { screen: 'Remote' }, { pop: true })}
-          style={[layout.row, styles.summary]}
-        >
-          <Artwork
-            kind={details.kind}
-            uri={details.artworkUri}
-            {...(details.kind === 'video' && !isNarrow ? { width: 68 } : { width: 40, aspectRatio: 1 })}
-          />
-          <View style={layout.fill}>
-            <Text variant="label" color="onBar" numberOfLines={1}>
-              {details.title}
-            </Text>
-            <StatusLine details={details} />
-          </View>
-        </Tappable>
-        <View style={[layout.centered, styles.control]}>
-          <MainControl />
-        </View>
-      </View>
-      <Progress />
+      {item && <CastBar item={item} />}
+      <SongBar />
     </View>
   );
 }
 
-function StatusLine({ details }: { details: ItemDetails }) {
+function CastBar({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
-  const line = useSession(({ tv, state, positionSec, durationSec }) => {
-    const after = (status: string) => joinDetails(tv?.name, status);
-    if (state !== 'playing' && state !== 'paused') return after(t(`tv.state.${state}`));
-    if (details.kind === 'photo') return after(t('tv.state.showing'));
-    if (details.isLive) return after(t('common.live'));
-    return after(formatClock(positionSec) + (durationSec > 0 ? ` / ${formatClock(durationSec)}` : ''));
-  });
+  const navigation = useNavigation();
+  const { title, kind, isLive } = detailsOf(item);
+  const { tv, state, ...times } = useSession(({ tv, state, positionSec, durationSec }) => ({
+    tv,
+    state,
+    positionSec,
+    durationSec,
+  }));
+
+  function status() {
+    if (state !== 'playing' && state !== 'paused') return t(`tv.state.${state}`);
+    if (kind === 'photo') return t('tv.state.showing');
+    return isLive ? t('common.live') : clockLine(times);
+  }
+
+  const destination =
+    kind === 'audio'
+      ? { openLabel: t('media.player.open', { title }), onOpen: () => navigation.navigate('MusicPlayer') }
+      : {
+          openLabel: t('tv.openRemote', { title }),
+          onOpen: () => navigation.navigate('Home', { screen: 'Remote' }, { pop: true }),
+        };
+
   return (
-    <Text variant="caption" color="onBarMuted" tabular numberOfLines={1} ellipsizeMode="middle">
-      {line}
-    </Text>
+    <BarFrame {...times} {...destination} item={item} status={joinDetails(tv?.name, status())}>
+      <MainControl />
+    </BarFrame>
   );
 }
 
@@ -82,14 +75,4 @@ function MainControl() {
   );
 }
 
-function Progress() {
-  const watched = useSession(({ positionSec, durationSec }) => (durationSec > 0 ? positionSec / durationSec : null));
-  return watched === null ? null : <ProgressLine value={watched} />;
-}
-
-const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.bar },
-  content: { paddingHorizontal: space.gutter },
-  summary: { flex: 1, gap: space.md, paddingVertical: 10 },
-  control: { width: sizes.touch },
-}));
+const useStyles = themedStyles((colors) => ({ bar: { backgroundColor: colors.bar } }));

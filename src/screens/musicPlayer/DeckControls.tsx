@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Tag, Text } from '../../components/kit';
+import { KeepOpenNote } from '../../components/media/KeepOpenNote';
 import { SeekBar } from '../../components/transport/SeekBar';
 import { TransportControls } from '../../components/transport/TransportControls';
 import { useMusic, usePhoneSound } from '../../features/music/context';
@@ -56,6 +57,7 @@ export function DeckControls({ deck }: { deck: Deck }) {
           )}
         </View>
       </View>
+      {deck.tvName !== null && <KeepOpenNote />}
     </View>
   );
 }

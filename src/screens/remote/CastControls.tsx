@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, LiveTag, Text } from '../../components/kit';
+import { KeepOpenNote } from '../../components/media/KeepOpenNote';
 import { SeekBar } from '../../components/transport/SeekBar';
 import { TransportControls } from '../../components/transport/TransportControls';
 import { detailsOf, type QueueItem } from '../../features/queue/item';
@@ -48,6 +49,7 @@ export function CastControls({ item }: { item: QueueItem }) {
           {lacking.map((control) => t(`remote.lacks.${control}`)).join(' ')}
         </Text>
       )}
+      <KeepOpenNote />
       <Shortcuts item={item} />
     </View>
   );

@@ -1,6 +1,8 @@
 import { expoModules } from './nativeModules';
 import { isAndroid } from './phone';
 
+jest.unmock('expo-video');
+
 export const assetId = isAndroid ? 'content://media/external/video/media/7' : 'ph://7A0C/L0/001';
 
 const refId = `library:${assetId}`;

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { fileBeingServed } from '../../features/media/streaming';
+import { usePlatform } from '../../features/platform/context';
+import { useSession } from '../../features/session/context';
+import { Text } from '../kit';
+
+/** Says why the screen stays on, where the system would suspend the stream. */
+export function KeepOpenNote() {
+  const { t } = useTranslation();
+  const { system } = usePlatform();
+  const isServing = useSession((session) => fileBeingServed(session) !== null);
+  if (system.canRunInBackground || !isServing) return null;
+  return (
+    <Text variant="caption" color="inkMuted" centered>
+      {t('media.keepOpen')}
+    </Text>
+  );
+}
