@@ -43,9 +43,11 @@ export function createDiscovery(needs: Needs): Discovery {
 
   /** A TV that was added by address need not be typed in again. */
   function askKnownDevices() {
-    for (const { protocol, address } of savedDevices.all()) {
-      if (networkOf(address) !== networkOf(wifi.getState().address)) continue;
-      drivers[protocol].findAt(address, null).then((devices) => devices.forEach(sightings.add), noop);
+    for (const { protocol, address, typedAt } of savedDevices.all()) {
+      // A phone dials Google Cast TVs one at a time, so one that is off would hold up the one being picked.
+      const isCheap = protocol === 'dlna' && networkOf(address) === networkOf(wifi.getState().address);
+      if (!typedAt && !isCheap) continue;
+      drivers[protocol].findAt(address, typedAt?.port ?? null).then((devices) => devices.forEach(sightings.add), noop);
     }
   }
 
@@ -91,8 +93,10 @@ export function createDiscovery(needs: Needs): Discovery {
     },
     async findAt({ address, port }) {
       const answers = await Promise.all(allDrivers.map((driver) => driver.findAt(address, port).catch(() => [])));
-      answers.flat().forEach(sightings.add);
-      return groupIntoTvs(answers.flat());
+      const devices = answers.flat();
+      devices.forEach(sightings.add);
+      notices.watch(savedDevices.rememberTyped(devices, { address, port }));
+      return groupIntoTvs(devices);
     },
   };
 }

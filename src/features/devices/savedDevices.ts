@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import type { FoundDevice } from '../../ports/castDriver';
 import type { Repository } from '../../ports/repository';
 import { openCollection, type Collection } from '../storage/collection';
+import type { TvAddress } from './tvAddress';
 import { groupIntoTvs, type Tv } from './tvs';
 
 const deviceSchema = z.object({
@@ -18,19 +20,27 @@ const deviceSchema = z.object({
   formats: z.array(z.string()),
   /** It last failed on an https link that was in order. Many renderers cannot open any. */
   failsHttps: z.boolean(),
+  /** Set for a TV that was added by address. */
+  typedAt: z.object({ address: z.string(), port: z.int().nullable() }).optional(),
 });
 
 type Device = z.infer<typeof deviceSchema>;
 
-/** The TVs that the viewer has connected to. */
+/** The TVs that the viewer has connected to or added. */
 export interface SavedDevices extends Pick<Collection<Device>, 'get' | 'all' | 'subscribe'> {
   lastTv(): Tv | null;
   rememberAsLast(tv: Tv): Promise<void>;
+  rememberTyped(devices: readonly FoundDevice[], typedAt: TvAddress): Promise<void>;
   noteHttps(deviceId: string, works: boolean): Promise<void>;
 }
 
 export async function openSavedDevices(repository: Repository): Promise<SavedDevices> {
   const { get, all, put, subscribe } = await openCollection(repository, 'devices', deviceSchema);
+
+  function recordOf(device: FoundDevice): Device {
+    const { isLast = false, failsHttps = false, typedAt } = get(device.id) ?? {};
+    return { ...device, isLast, failsHttps, typedAt };
+  }
 
   return {
     get,
@@ -41,9 +51,10 @@ export async function openSavedDevices(repository: Repository): Promise<SavedDev
       const formerlyLast = all().filter(({ id, isLast }) => isLast && !devices.some((device) => device.id === id));
       return put([
         ...formerlyLast.map((device) => ({ ...device, isLast: false })),
-        ...devices.map((device) => ({ ...device, isLast: true, failsHttps: get(device.id)?.failsHttps ?? false })),
+        ...devices.map((device) => ({ ...recordOf(device), isLast: true })),
       ]);
     },
+    rememberTyped: (devices, typedAt) => put(devices.map((device) => ({ ...recordOf(device), typedAt }))),
     noteHttps(deviceId, works) {
       const device = get(deviceId);
       return put(device?.failsHttps === works ? [{ ...device, failsHttps: !works }] : []);

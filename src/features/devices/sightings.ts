@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { CastDrivers, FoundDevice, MirrorOnlyDevice } from '../../ports/castDriver';
 import { groupIntoTvs, type Tv } from './tvs';
 
@@ -6,10 +7,14 @@ export interface Nearby {
   mirrorOnly: MirrorOnlyDevice[];
 }
 
+type Seen<Device> = Map<string, { device: Device; seenAt: number }>;
+
+const undated = (device: object | undefined) => ({ ...device, lastSeen: null });
+
 /** Keeps the list of what has answered lately. */
 export function collectSightings(drivers: CastDrivers, expiryMs: number, onChange: (nearby: Nearby) => void) {
-  const castable = new Map<string, { device: FoundDevice; seenAt: number }>();
-  const others = new Map<string, { device: MirrorOnlyDevice; seenAt: number }>();
+  const castable: Seen<FoundDevice> = new Map();
+  const others: Seen<MirrorOnlyDevice> = new Map();
 
   function publish() {
     const devices = [...castable.values()].map(({ device }) => device);
@@ -19,10 +24,13 @@ export function collectSightings(drivers: CastDrivers, expiryMs: number, onChang
     onChange({ tvs: groupIntoTvs(devices), mirrorOnly });
   }
 
-  function add(device: FoundDevice) {
-    castable.set(device.id, { device, seenAt: Date.now() });
-    publish();
+  function note<Device extends { id: string }>(seen: Seen<Device>, device: Device) {
+    const isNews = !isEqual(undated(seen.get(device.id)?.device), undated(device));
+    seen.set(device.id, { device, seenAt: Date.now() });
+    if (isNews) publish();
   }
+
+  const add = (device: FoundDevice) => note(castable, device);
 
   function dropExpired() {
     const count = castable.size + others.size;
@@ -35,10 +43,7 @@ export function collectSightings(drivers: CastDrivers, expiryMs: number, onChang
   for (const driver of Object.values(drivers)) {
     driver.on('deviceFound', add);
     driver.on('deviceLost', (id) => castable.delete(id) && publish());
-    driver.on('mirrorOnlyFound', (device) => {
-      others.set(device.id, { device, seenAt: Date.now() });
-      publish();
-    });
+    driver.on('mirrorOnlyFound', (device) => note(others, device));
   }
 
   return { add, dropExpired };

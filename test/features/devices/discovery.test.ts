@@ -21,6 +21,18 @@ describe('the search for TVs', () => {
     expect(tv.callsTo('scan')).toHaveLength(2);
   });
 
+  it('leaves the list alone when a TV merely answers again', async () => {
+    const { found, tv } = await searching();
+    const { tvs } = found();
+    tv.devices[0] = { ...tv.devices[0], lastSeen: new Date().toISOString() };
+    await pass(70);
+    expect(found().tvs).toBe(tvs);
+
+    tv.devices[0] = { ...tv.devices[0], name: 'Lounge' };
+    await pass(8);
+    expect(found().tvs[0].name).toBe('Lounge');
+  });
+
   it('shows a TV that speaks both protocols once', async () => {
     const { found } = await searching(undefined, { otherDevice: { name: '[TV] living room', address: '192.0.2.20' } });
     expect(found().tvs).toMatchObject([{ name: 'Living Room', devices: [{ protocol: 'dlna' }, { protocol: 'cast' }] }]);
@@ -54,5 +66,26 @@ describe('the search for TVs', () => {
   it('asks TVs used before directly, for networks that block the search', async () => {
     const { names } = await searching((room) => (room.tv.script.fails.scan = 'scanBlocked'));
     expect(names()).toContain('Living Room');
+  });
+
+  it('does not dial a Google Cast TV that a search found, which would hold up the one being picked', async () => {
+    const room = await inLivingRoom();
+    await room.connect(1);
+    room.discovery.search();
+    await pass(20);
+    expect(room.other.callsTo('findAt')).toEqual([]);
+  });
+
+  it('lists a TV that was added by address after a restart, even from another subnet', async () => {
+    const room = await inLivingRoom({ otherDevice: { address: '198.51.100.7' } });
+    room.other.script.fails.scan = 'scanBlocked';
+    void room.discovery.findAt({ address: '198.51.100.7', port: 8010 });
+    await room.connect(1);
+    await room.restart();
+
+    room.discovery.search();
+    await pass(0.1);
+    expect(room.other.callsTo('findAt')).toEqual(Array(2).fill(['198.51.100.7', 8010]));
+    expect(room.discovery.store.getState().tvs.map(({ name }) => name)).toContain('Bedroom');
   });
 });
