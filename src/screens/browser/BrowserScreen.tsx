@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { TabPage } from '../../components/Page';
 import { useBrowser, useBrowserState } from '../../features/browser/context';
 import type { TabRoutes } from '../../shared/routes';
@@ -29,16 +29,19 @@ export function BrowserScreen() {
   useSystemBackButton();
 
   return (
-    <TabPage hidesHeaderWhenFlat title={t('browser.title')} scrolls={false}>
-      <Toolbar />
-      <Covered by={isTyping && <AddressSuggestions />}>
-        <RenewalBanner />
-        <View style={layout.fill}>
-          <Content key={visitKey} />
-        </View>
-      </Covered>
-      <VideosFoundSheet />
-    </TabPage>
+    // Android draws edge to edge, and would leave suggestions and a page's own fields under the keyboard.
+    <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={layout.fill}>
+      <TabPage hidesHeaderWhenFlat title={t('browser.title')} scrolls={false}>
+        <Toolbar />
+        <Covered by={isTyping && <AddressSuggestions />}>
+          <RenewalBanner />
+          <View style={layout.fill}>
+            <Content key={visitKey} />
+          </View>
+        </Covered>
+        <VideosFoundSheet />
+      </TabPage>
+    </KeyboardAvoidingView>
   );
 }
 
