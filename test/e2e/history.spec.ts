@@ -212,6 +212,16 @@ function journeys() {
 
 onBothProtocols(journeys, { timings });
 
+async function swipeAway(page, title) {
+  await entryNamed(page, title).hover();
+  const { x, y, width, height } = await entryNamed(page, title).boundingBox();
+  await page.mouse.move(x + width - 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+  await entryNamed(page, title).waitFor({ state: 'detached' });
+}
+
 async function choose(page, title, action) {
   await button(page, `More for ${title}`).click();
   await button(page, action).click();
@@ -242,6 +252,9 @@ test('History is grouped by day, searches, queues, opens a page and clears every
   await expect(page.getByRole('heading', { name: /Continue watching|Recent sites/ })).toHaveCount(2);
 
   await openHistory(world);
+  await swipeAway(page, VALLEY);
+  await swipeAway(page, 'Northern Passage');
+  await expect(rows).toHaveCount(4);
   await button(page, 'Clear all').click();
   await button(page.getByLabel('Clear all history?'), 'Clear all').click();
   await button(page, 'Find a video').click();
@@ -255,11 +268,7 @@ test('a deleted entry comes back by Undo, but not because its video is still pla
   await app.cast('/valley');
   await openHistory(world);
 
-  const { x, y, width } = await entryNamed(page, VALLEY).boundingBox();
-  await page.mouse.move(x + width - 10, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + 40, y + 20, { steps: 8 });
-  await page.mouse.up();
+  await swipeAway(page, VALLEY);
   await button(page, 'Undo').click();
   await choose(page, VALLEY, 'Delete');
 

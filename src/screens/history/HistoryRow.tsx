@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useRef } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
 import { EntryPoster } from '../../components/history/EntryPoster';
 import { describeProgress } from '../../components/history/progress';
 import { useEntryActions } from '../../components/history/useEntryActions';
@@ -7,6 +7,8 @@ import { GroupHeading, GroupItem, Row, SwipeToDelete, Text } from '../../compone
 import { shortAddress } from '../../features/browser/address';
 import type { WebHistoryEntry } from '../../features/history/entry';
 import { formatDay, formatTimeOfDay, joinDetails } from '../../i18n/format';
+
+const TAP_SLOP = 10;
 
 interface Props {
   entry: WebHistoryEntry;
@@ -17,8 +19,17 @@ interface Props {
 
 export const HistoryRow = memo(function HistoryRow({ entry, posterWidth, startsDay, endsDay }: Props) {
   const { resume, openMenu, remove, isConnecting } = useEntryActions(entry);
+  const pressedAtX = useRef(NaN);
+
+  // With a mouse, a swipe that ends on its own row also arrives as a press.
+  function resumeUnlessSwiped({ nativeEvent }: GestureResponderEvent) {
+    const wasSwiped = Math.abs(nativeEvent.pageX - pressedAtX.current) > TAP_SLOP;
+    pressedAtX.current = NaN;
+    if (!wasSwiped) resume();
+  }
+
   return (
-    <View>
+    <View onPointerDown={({ nativeEvent }) => (pressedAtX.current = nativeEvent.pageX)}>
       {startsDay && <GroupHeading title={formatDay(entry.playedAt)} />}
       <GroupItem isFirst={startsDay} isLast={endsDay}>
         <SwipeToDelete onDelete={remove}>
@@ -28,7 +39,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, posterWidth, startsD
             subtitleLines={1}
             leading={<EntryPoster entry={entry} width={posterWidth} isBusy={isConnecting} />}
             aria-busy={isConnecting}
-            onPress={resume}
+            onPress={resumeUnlessSwiped}
             onLongPress={openMenu}
             onMore={openMenu}
           >
