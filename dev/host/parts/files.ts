@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createNodeFileAccess } from '../../node/fileAccess';
 import { createNodeFileStore, pathsWithin } from '../../node/fileStore';
 import { shareStore } from '../../rpc/sharing';
+import { createOtherApp } from '../otherApp';
 import type { HostContext, HostPart } from '../part';
 
 const LOW_SPACE_BYTES = 40_000_000;
@@ -21,16 +22,19 @@ const storageRoutes = (dataFolder: string) =>
     express.static(dataFolder, { index: false }),
   );
 
-export function filesPart({ dataFolder, url }: HostContext) {
+export function filesPart(context: HostContext) {
+  const { dataFolder, url } = context;
+  const otherApp = createOtherApp(context);
   const disk = createNodeFileStore(dataFolder);
   const space = createStore(() => ({ isLow: false }));
-  const controls = { setLowSpace: (isLow: boolean) => space.setState({ isLow }) };
+  const controls = { openInApp: otherApp.openInApp, setLowSpace: (isLow: boolean) => space.setState({ isLow }) };
 
   return {
     controls,
     routes: storageRoutes(dataFolder),
     forStage: (signal) => ({ ...controls, watchSpace: shareStore(space, signal) }),
-    forApp: () => ({
+    forApp: (signal) => ({
+      ...otherApp.forApp(signal),
       store: { ...disk, freeBytes: async () => (space.getState().isLow ? LOW_SPACE_BYTES : disk.freeBytes()) },
       access: createNodeFileAccess(pathsWithin(dataFolder)),
       rootUri: pathToFileURL(dataFolder).href,

@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import { useMemo } from 'react';
 import { useDocuments } from '../../features/files/context';
 import { asFileError } from '../../features/files/fileError';
-import { splitName } from '../../features/files/names';
-import { isFile, type Entry, type FolderId } from '../../features/files/records';
+import { shortName, splitName } from '../../features/files/names';
+import { isFile, type Entry, type Folder, type FolderId } from '../../features/files/records';
 import { useNotices } from '../../features/notices/context';
 import { useDialogs } from '../dialogs/context';
 
@@ -19,7 +19,7 @@ function deleteQuestion([first, ...others]: readonly Entry[], total: number) {
   const inside = total - others.length - 1;
   const title =
     first && others.length === 0
-      ? t('files.delete.one', { name: first.name })
+      ? t('files.delete.one', { name: shortName(first.name) })
       : t('files.delete.several', { count: others.length + 1 });
   return { title, message: inside > 0 ? t('files.delete.withContents', { count: inside }) : t('files.delete.forGood') };
 }
@@ -32,13 +32,13 @@ export function useFileDialogs() {
 
   return useMemo(
     () => ({
-      newFolder: (parentId: FolderId) =>
+      newFolder: (parentId: FolderId, onCreated?: (folder: Folder) => void) =>
         dialogs.prompt({
           title: t('files.newFolder'),
           label: t('files.name'),
           submitLabel: t('files.create'),
           input,
-          onSubmit: (name) => refusalOf(documents.createFolder(name, parentId)),
+          onSubmit: (name) => refusalOf(documents.createFolder(name, parentId).then(onCreated)),
         }),
 
       rename: (entry: Entry) =>

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import type { Repository } from '../../ports/repository';
 import { openCollection } from '../storage/collection';
 import { derived } from '../storage/derived';
@@ -8,10 +8,19 @@ import { buildTree } from './tree';
 
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
 
+/** A record is removed only once its file is gone. Should storage refuse that, the next launch removes it. */
+const withSureRemoval = ({ readAll, write }: Repository): Repository => ({
+  readAll,
+  write(collection, changes) {
+    const written = write(collection, changes);
+    return changes.every(({ value }) => value === null) ? written.catch(noop) : written;
+  },
+});
+
 /** The records of My Documents. Folders and names exist only here, not on the disk. */
 export async function openCatalogue(repository: Repository) {
   const [files, folders] = await Promise.all([
-    openCollection(repository, 'files', mediaFileSchema),
+    openCollection(withSureRemoval(repository), 'files', mediaFileSchema),
     openCollection(repository, 'folders', folderSchema),
   ]);
   const treeForFolders = derived(folders, (allFolders) => derived(files, (all) => buildTree(allFolders, all)));

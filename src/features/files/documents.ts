@@ -1,4 +1,4 @@
-import { noop, partition } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Emits } from '../../ports/events';
@@ -10,7 +10,8 @@ import { asFileError, FileError } from './fileError';
 import { createFolder, move, rename } from './organising';
 import { isFile, type Entry, type Folder, type FolderId, type MediaFile } from './records';
 import { recover } from './recovery';
-import { moveIn, type NewFile } from './saving';
+import { remove } from './removing';
+import { moveIn, topFolderOf, type NewFile } from './saving';
 import { PARTIAL, type Shelf } from './shelf';
 import { buildTree, type Tree } from './tree';
 
@@ -55,6 +56,8 @@ export interface Documents extends Emits<DocumentsEvents> {
   keep(uri: string, details: NewFile, id?: string): Promise<MediaFile>;
   describe(id: string, details: Pick<MediaFile, 'durationSec' | 'width' | 'height'>): Promise<void>;
   createFolder(typedName: string, parentId: FolderId): Promise<Folder>;
+  /** The id of the folder where this source's files go, which is made when it is missing. */
+  topFolderOf(source: NewFile['source']): Promise<string>;
   /** A file keeps its extension, and a name in use gets a suffix. */
   rename(id: string, typedName: string): Promise<Entry>;
   move(ids: readonly string[], folderId: FolderId): Promise<void>;
@@ -119,6 +122,8 @@ export function createDocuments({ repository, fileStore, newId }: DocumentsNeeds
     playableUriOf: (file) => fileStore.playableUri(uriOf(file)),
     keep,
     createFolder: (name, parentId) => change((shelf) => createFolder(shelf, name, parentId)),
+    topFolderOf: (source) => change((shelf) => topFolderOf(shelf, source)),
+    remove: (ids) => change((shelf) => remove(shelf, ids, (files) => events.emit('removed', files))),
     move: (ids, folderId) => change((shelf) => move(shelf, ids, folderId)),
 
     beginSave: (sizeBytes, reservedBytes) =>
@@ -146,15 +151,6 @@ export function createDocuments({ repository, fileStore, newId }: DocumentsNeeds
         const entry = await rename(shelf, id, name);
         if (isFile(entry)) events.emit('renamed', entry);
         return entry;
-      }),
-
-    remove: (ids) =>
-      change(async (shelf) => {
-        const [files, folders] = partition(shelf.tree().withContents(shelf.find(ids)), isFile);
-        events.emit('removed', files);
-        for (const file of files) await fileStore.remove(uriOf(file));
-        await shelf.files.remove(files.map(({ id }) => id));
-        await shelf.folders.remove(folders.map(({ id }) => id));
       }),
   };
 }

@@ -28,8 +28,8 @@ export function typeOf(name: string, declaredType?: string | null): FileType {
   const declared = declaredType?.split(';')[0]?.trim().toLowerCase() || UNKNOWN_TYPE;
 
   if (kindOf(named) !== 'other') {
-    // WebM, MP4 and Ogg hold either sound or video.
-    const mimeType = kindOf(declared) !== 'other' && declared.split('/')[1] === named.split('/')[1] ? declared : named;
+    // A WebM, MP4 or 3GP may hold only sound.
+    const mimeType = declared === named.replace('video/', 'audio/') ? declared : named;
     return { kind: kindOf(mimeType), mimeType, extension };
   }
   if (kindOf(declared) === 'other')

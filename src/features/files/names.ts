@@ -61,3 +61,9 @@ export function createNamer(namesInUse: readonly string[]): (wanted: string, of:
     return name;
   };
 }
+
+/** For a sentence: a long name loses its middle. */
+export function shortName(name: string): string {
+  const characters = [...name];
+  return characters.length > 48 ? [...characters.slice(0, 32), '…', ...characters.slice(-12)].join('') : name;
+}

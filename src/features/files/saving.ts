@@ -20,13 +20,15 @@ export interface NewFile extends Partial<Pick<MediaFile, 'kind' | 'durationSec' 
 const pathFor = (id: string, { name, mimeType, source }: NewFile) =>
   `${KEPT}${source}_${id}${typeOf(repairName(name), mimeType).extension}`;
 
-async function folderFor(shelf: Shelf, { source, folderId }: NewFile) {
-  if (folderId === null || (folderId && shelf.folders.get(folderId))) return folderId;
+export async function topFolderOf(shelf: Shelf, source: NewFile['source']): Promise<string> {
   const name = t(`files.topFolders.${source}`);
   const atTop = shelf.folders.all().filter(({ parentId }) => parentId === null);
   const existing = atTop.find((folder) => nameKey(folder.name) === nameKey(name));
   return (existing ?? (await createFolder(shelf, name, null))).id;
 }
+
+const folderFor = (shelf: Shelf, { source, folderId }: NewFile) =>
+  folderId === null || (folderId && shelf.folders.get(folderId)) ? folderId : topFolderOf(shelf, source);
 
 /** Gives a whole file its record. */
 export async function record(shelf: Shelf, id: string, path: string, details: NewFile): Promise<MediaFile> {

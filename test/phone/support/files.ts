@@ -1,3 +1,1 @@
-jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
-
 export const routeParams = {};

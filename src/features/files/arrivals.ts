@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Inbox, IncomingFile } from '../../ports/inbox';
+import type { Repository } from '../../ports/repository';
+import type { Notices } from '../notices/notices';
+import { openCollection } from '../storage/collection';
+import type { Documents } from './documents';
+import type { Importer } from './importer';
+import type { FolderId } from './records';
+
+const launchSchema = z.object({ id: z.literal('last'), link: z.string(), fileId: z.string() });
+
+/** Holds a new value each time that another app hands a file over. */
+export type Arrivals = StoreApi<{ folderId: FolderId } | null>;
+
+interface ArrivalsNeeds {
+  inbox: Inbox;
+  repository: Repository;
+  documents: Documents;
+  importer: Importer;
+  notices: Notices;
+}
+
+/** Imports the files that other apps open in this one. */
+export function receiveOpenedFiles({ inbox, repository, documents, importer, notices }: ArrivalsNeeds): Arrivals {
+  const arrivals: Arrivals = createStore(() => null);
+
+  async function receive(file: IncomingFile) {
+    const folderId = await documents.topFolderOf('import').catch(() => null);
+    arrivals.setState({ folderId });
+    return importer.add([file], folderId);
+  }
+
+  async function receiveLaunchFile() {
+    const file = await inbox.launchFile();
+    if (file) await (file.link.startsWith('content:') ? receiveOnce : receive)(file);
+  }
+
+  /** Android hands the same link over again when the app is reopened from the list of recent apps. */
+  async function receiveOnce(file: IncomingFile) {
+    const [launches] = await Promise.all([openCollection(repository, 'launchFile', launchSchema), documents.load()]);
+    const last = launches.get('last');
+    const isRepeat = last?.link === file.link && [null, documents.get(last.fileId)?.sizeBytes].includes(file.sizeBytes);
+    if (isRepeat) return;
+    const saved = await receive(file);
+    await launches.put(saved.map(({ id }) => ({ id: 'last', link: file.link, fileId: id })));
+  }
+
+  inbox.onOpened((file) => notices.watch(receive(file)));
+  notices.watch(receiveLaunchFile());
+  return arrivals;
+}
