@@ -15,7 +15,12 @@ it('makes one top folder and distinct names for files saved side by side', async
   await Promise.all(['wifi', 'wifi', 'import', 'camera'].map((source) => save(app, { name: 'clip.mp4', source })));
 
   expect(Object.keys(await app.contents()).sort()).toEqual([
-    'Camera/', 'Camera/clip.mp4', 'Imported/', 'Imported/clip (2).mp4', 'Imported/clip (3).mp4', 'Imported/clip.mp4',
+    'Camera/',
+    'Camera/clip.mp4',
+    'Imported/',
+    'Imported/clip (2).mp4',
+    'Imported/clip (3).mp4',
+    'Imported/clip.mp4',
   ]);
 });
 
@@ -79,15 +84,27 @@ it('moves without overwriting, and never a folder into itself', async () => {
   const { documents, add } = phone.launch();
   const trips = await documents.createFolder('Trips', null);
   const alps = await documents.createFolder('Alps', trips.id);
-  const clips = [await add('clip.mp4', trips.id, 'a'), await add('clip.mp4', null, 'b'), await add('clip.mp4', alps.id, 'c')];
+  const clips = [
+    await add('clip.mp4', trips.id, 'a'),
+    await add('clip.mp4', null, 'b'),
+    await add('clip.mp4', alps.id, 'c'),
+  ];
 
-  for (const { id } of [trips, alps]) await expect(documents.move([trips.id], id)).rejects.toMatchObject(refusal('intoItself'));
+  for (const { id } of [trips, alps])
+    await expect(documents.move([trips.id], id)).rejects.toMatchObject(refusal('intoItself'));
   await expect(documents.move([alps.id], 'deleted')).rejects.toMatchObject(refusal('gone'));
-  await documents.move(clips.map(({ id }) => id), trips.id);
+  await documents.move(
+    clips.map(({ id }) => id),
+    trips.id,
+  );
   await documents.move([alps.id], null);
 
   expect(await phone.launch().contents()).toEqual({
-    'Alps/': null, 'Trips/': null, 'Trips/clip.mp4': 'a', 'Trips/clip (2).mp4': 'b', 'Trips/clip (3).mp4': 'c',
+    'Alps/': null,
+    'Trips/': null,
+    'Trips/clip.mp4': 'a',
+    'Trips/clip (2).mp4': 'b',
+    'Trips/clip (3).mp4': 'c',
   });
 });
 
@@ -131,7 +148,11 @@ it('shows a file whose record or folder was damaged', async () => {
   await phone.repository.write('files', [{ id: damaged.id, value: { id: damaged.id } }]);
   await phone.repository.write('folders', [{ id: trips.id, value: {} }]);
 
-  expect(await phone.launch().contents()).toEqual({ 'clip.mp4': 'clip.mp4', 'Imported/': null, 'Imported/Recovered.mp3': 'song.mp3' });
+  expect(await phone.launch().contents()).toEqual({
+    'clip.mp4': 'clip.mp4',
+    'Imported/': null,
+    'Imported/Recovered.mp3': 'song.mp3',
+  });
 });
 
 it('touches nothing when the records cannot be read, and tries again', async () => {

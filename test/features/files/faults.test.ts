@@ -52,12 +52,14 @@ async function runWithFault(operation, fault, failingStep) {
   const { phone, ids } = await stockedPhone();
   let [steps, onKill] = [-Infinity];
   const killed = new Promise((resolve) => (onKill = resolve));
-  const step = (name, work) => async (...args) => {
-    const since = steps++ - failingStep;
-    if (since >= 0 && !fault.message) onKill('killed');
-    if (since >= 0) await fault.strike(name, since);
-    return work(...args);
-  };
+  const step =
+    (name, work) =>
+    async (...args) => {
+      const since = steps++ - failingStep;
+      if (since >= 0 && !fault.message) onKill('killed');
+      if (since >= 0) await fault.strike(name, since);
+      return work(...args);
+    };
   const stepwise = (port, names) => ({ ...port, ...mapValues(pick(port, names), (work, name) => step(name, work)) });
   const app = phone.launch({
     fileStore: stepwise(phone.fileStore, ['makeFolder', 'sizeOf', 'move', 'remove', 'freeBytes']),
@@ -65,7 +67,13 @@ async function runWithFault(operation, fault, failingStep) {
   });
   await app.documents.load();
   steps = 0;
-  const outcome = await Promise.race([killed, operation.run(app, ids, step).then(() => 'done', (error) => error)]);
+  const outcome = await Promise.race([
+    killed,
+    operation.run(app, ids, step).then(
+      () => 'done',
+      (error) => error,
+    ),
+  ]);
   return { phone, app, outcome, hasStruck: steps > failingStep };
 }
 

@@ -5,11 +5,25 @@ import { incoming, phoneStorage } from './phoneStorage';
 
 it('imports files as people have them', async () => {
   const phone = phoneStorage();
-  const names = ['IMG_0001.MOV', 'README', 'a.b.c.mkv', '🎬 night.mp4', '100% #1?.mp3', '%20.jpg', `${'é'.repeat(125)}a.mp4`];
+  const names = [
+    'IMG_0001.MOV',
+    'README',
+    'a.b.c.mkv',
+    '🎬 night.mp4',
+    '100% #1?.mp3',
+    '%20.jpg',
+    `${'é'.repeat(125)}a.mp4`,
+  ];
   const app = phone.launch();
-  await app.importer.add([...names.map((name) => incoming(name.normalize('NFD'), name)), incoming('empty.mp4', '')], null);
+  await app.importer.add(
+    [...names.map((name) => incoming(name.normalize('NFD'), name)), incoming('empty.mp4', '')],
+    null,
+  );
 
-  expect(await phone.launch().contents()).toEqual({ ...Object.fromEntries(names.map((name) => [name, name])), 'empty.mp4': '' });
+  expect(await phone.launch().contents()).toEqual({
+    ...Object.fromEntries(names.map((name) => [name, name])),
+    'empty.mp4': '',
+  });
   expect(app.messages).toEqual(['Imported 8 files']);
 });
 

@@ -33,7 +33,10 @@ it.each([
 ])('beside %j, %j becomes %j', (inUse, wanted, name) => expect(createNamer(inUse)(wanted, 'file')).toBe(name));
 
 it('gives any names, however often they come, distinct names that keep the rules', () => {
-  const anyName = fc.string({ unit: fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom(...'./:\\ ')), maxLength: 40 });
+  const anyName = fc.string({
+    unit: fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom(...'./:\\ ')),
+    maxLength: 40,
+  });
   fc.assert(
     fc.property(fc.array(anyName), (given) => {
       const freeName = createNamer([]);

@@ -16,7 +16,8 @@ function launch(phone) {
     }),
   };
   const pictures = createPictures({ ...app, mediaTools });
-  const thumbnailOf = (file, signal) => pictures.thumbnailOf({ ...file, locate: () => app.documents.uriOf(file) }, signal);
+  const thumbnailOf = (file, signal) =>
+    pictures.thumbnailOf({ ...file, locate: () => app.documents.uriOf(file) }, signal);
   return { ...app, ...mediaTools, pictures, thumbnailOf };
 }
 
