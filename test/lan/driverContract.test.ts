@@ -137,6 +137,16 @@ const contract = (protocol) => ({
     expect(screen().state).toBe('stopped');
   },
 
+  async 'stops the film before, when stopped while the next is on its way'({ cast, driver, url, shows }) {
+    await cast();
+    const details = { title: 'Next', posterUrl: null, isLive: false, segmentFormat: null };
+    for (const next of ['other.m3u8?1', 'other.m3u8?2']) {
+      driver.load(url(next), 'application/x-mpegURL', 0, details).catch(() => {});
+    }
+    await driver.stop();
+    await shows({ state: 'stopped' });
+  },
+
   async 'lets go of a TV that plays on, and rejoins it'({ cast, driver, addPhone, id, screen, url }) {
     await cast('film.m3u8', { startSec: 100 });
     await driver.disconnect();

@@ -51,6 +51,8 @@ export function createTvState(onChange: (status: TvStatus) => void) {
   /** The code of an error may come before or after the status that reports it. */
   let lastErrorCode: CastErrorCode | null = null;
   let isTakenOver = false;
+  /** Ours, and still on the screen if the load that was to replace them never happens. */
+  let outgoing: Item[] = [];
   let status = toStatus(item, volume, false);
 
   function set(next: Item) {
@@ -75,17 +77,21 @@ export function createTvState(onChange: (status: TvStatus) => void) {
     return (entry.mediaSessionId ?? item.mediaSessionId) === item.mediaSessionId;
   }
 
+  const isOutgoing = (entry: MediaEntry) =>
+    outgoing.some(({ mediaSessionId: id, url }) => (id === null ? urlIn(entry) === url : entry.mediaSessionId === id));
+
   function hearEntry(entry: MediaEntry) {
     const isActive = entry.playerState !== 'IDLE';
+    const isForeign = isActive && !isOutgoing(entry);
     latestSessionId = entry.mediaSessionId;
     if (loadStage === 'unsent') return;
     if (item.state === 'stopped') {
       if (isActive && !item.loadedHere) set(afterEntry(unknownItem, entry, Date.now()));
-      else if (isActive && item.stopReason !== 'failed') isTakenOver = true;
+      else if (isForeign && item.stopReason !== 'failed') isTakenOver = true;
     } else if (isAboutItem(entry)) {
       if (isActive || !loadStage) set(afterEntry(item, entry, Date.now()));
       if (item.state === 'playing') loadStage = null;
-    } else if (isActive && !loadStage) {
+    } else if (isForeign && !loadStage) {
       set(stopped(item, 'replaced'));
     }
   }
@@ -101,6 +107,7 @@ export function createTvState(onChange: (status: TvStatus) => void) {
       loadStage = 'unsent';
       lastErrorCode = null;
       isTakenOver = false;
+      if (item.state !== 'stopped') outgoing.push(item);
       set(requested);
     },
     loadSent() {
@@ -111,6 +118,7 @@ export function createTvState(onChange: (status: TvStatus) => void) {
     endLoad(answer: MediaEntry[] = []) {
       loadStage = null;
       const entry = answer.map(unwrapLoading).find(({ idleReason }) => idleReason !== 'INTERRUPTED');
+      if (entry) outgoing = [];
       if (entry && item.state !== 'stopped') set(afterEntry(item, entry, Date.now()));
     },
 
@@ -127,6 +135,7 @@ export function createTvState(onChange: (status: TvStatus) => void) {
     },
     hearAppGone(isReplaced: boolean) {
       latestSessionId = undefined;
+      outgoing = [];
       if (loadStage === 'unsent') return;
       set(afterAppClosed(item, underWay.stops > 0 ? 'us' : isReplaced ? 'anotherApp' : 'unknown'));
     },
