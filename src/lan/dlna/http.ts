@@ -26,8 +26,13 @@ export function createHttp(fetch: Fetch): Http {
     Request: null,
     Response: null,
     async fetch(url: string, init: RequestInit) {
-      const response = await fetch(url, { ...init, credentials: 'omit' });
-      return { status: response.status, headers: response.headers, text: () => readText(response) };
+      // On iOS a download goes on after its reader is cancelled, until its request is aborted.
+      const download = new AbortController();
+      const hangUp = () => download.abort();
+      init.signal?.addEventListener('abort', hangUp);
+      if (init.signal?.aborted) hangUp();
+      const response = await fetch(url, { ...init, signal: download.signal, credentials: 'omit' });
+      return { status: response.status, headers: response.headers, text: () => readText(response).finally(hangUp) };
     },
   };
   const client = axios.create({

@@ -16,3 +16,12 @@ test('gives the port a plain URL and body, with no cookies and no redirects', as
   ]);
   expect(unusable).not.toHaveBeenCalled();
 });
+
+test('aborts the request behind an endless reply', async () => {
+  const endless = new ReadableStream({ pull: (body) => body.enqueue(new Uint8Array(65_536)) });
+  const fetch = vi.fn().mockResolvedValue(new Response(endless));
+
+  const asking = createHttp(fetch)({ url: 'http://192.0.2.7/tv.xml' }, new AbortController().signal);
+  await expect(asking).rejects.toMatchObject({ code: 'badReply' });
+  expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
+});
