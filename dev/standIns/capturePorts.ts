@@ -1,4 +1,9 @@
 import type { CapturePorts } from '../../src/ports/capturePorts';
 import type { Connection } from './connection';
+import { createViewfinder } from './Viewfinder';
 
-export const createCapturePorts = (_connection: Connection): CapturePorts => ({});
+export const createCapturePorts = (connection: Connection): CapturePorts => ({
+  Viewfinder: createViewfinder(connection),
+  recorder: { start: connection.host.capture.record },
+  captureFolders: [connection.host.capture.folder],
+});

@@ -1,1 +1,9 @@
-export type CapturePorts = object;
+import type { Viewfinder } from './camera';
+import type { Recorder } from './recorder';
+
+export interface CapturePorts {
+  Viewfinder: Viewfinder;
+  recorder: Recorder;
+  /** Where the two leave their files, relative to the document directory. Each ends in a slash. */
+  captureFolders: string[];
+}
