@@ -1,15 +1,18 @@
+import { randomUUID } from 'expo-crypto';
+import { CaptureContext } from '../features/capture/context';
+import { startCapture } from '../features/capture/capture';
 import type { Platform } from '../ports/platform';
 import type { CastingServices } from './castingServices';
 import type { FilesServices } from './filesServices';
 import type { MediaServices } from './mediaServices';
-import type { Provider } from './provide';
+import { provide } from './provide';
 
 export async function startCaptureServices(
-  _platform: Platform,
-  _casting: CastingServices,
-  _files: FilesServices,
-  _media: MediaServices,
+  platform: Platform,
+  { notices }: CastingServices,
+  { documents }: FilesServices,
+  { music }: MediaServices,
 ) {
-  const providers: Provider[] = [];
-  return { providers };
+  const capture = await startCapture({ ...platform, documents, notices, hush: music.phone.pause, newId: randomUUID });
+  return { providers: [provide(CaptureContext, capture)] };
 }
