@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NowPlayingBar } from '../../components/casting/NowPlayingBar';
 import { Icon } from '../../components/kit';
+import { useFilesUpkeep } from '../../features/files/useFilesUpkeep';
 import { useRenewalOnExpiry } from '../../features/renewal/useRenewalOnExpiry';
 import type { TabRoutes } from '../../shared/routes';
 import { useColors } from '../../theme/context';
@@ -17,6 +18,7 @@ export function HomeTabs() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   useRenewalOnExpiry();
+  useFilesUpkeep();
 
   return (
     <Tabs.Navigator

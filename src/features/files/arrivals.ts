@@ -10,8 +10,12 @@ import type { FolderId } from './records';
 
 const launchSchema = z.object({ id: z.literal('last'), link: z.string(), fileId: z.string() });
 
-/** Holds a new value each time that another app hands a file over. */
-export type Arrivals = StoreApi<{ folderId: FolderId } | null>;
+export interface Arrivals {
+  /** Where the file that was last handed over is going, until that has been shown. */
+  store: StoreApi<{ folderId: FolderId } | null>;
+  /** Call it whenever the first screen mounts: Android can make a new one for a file while the services live on. */
+  receiveLaunchFile(): void;
+}
 
 interface ArrivalsNeeds {
   inbox: Inbox;
@@ -23,11 +27,11 @@ interface ArrivalsNeeds {
 
 /** Imports the files that other apps open in this one. */
 export function receiveOpenedFiles({ inbox, repository, documents, importer, notices }: ArrivalsNeeds): Arrivals {
-  const arrivals: Arrivals = createStore(() => null);
+  const store: Arrivals['store'] = createStore(() => null);
 
   async function receive(file: IncomingFile) {
     const folderId = await documents.topFolderOf('import').catch(() => null);
-    arrivals.setState({ folderId });
+    store.setState({ folderId });
     return importer.add([file], folderId);
   }
 
@@ -47,6 +51,5 @@ export function receiveOpenedFiles({ inbox, repository, documents, importer, not
   }
 
   inbox.onOpened((file) => notices.watch(receive(file)));
-  notices.watch(receiveLaunchFile());
-  return arrivals;
+  return { store, receiveLaunchFile: () => notices.watch(receiveLaunchFile()) };
 }

@@ -10,7 +10,10 @@ const AFTER_FIRST_PAINT_MS = 500;
 export function useFilesUpkeep() {
   const navigation = useNavigation();
   const { load } = useDocuments();
-  const arrival = useStore(useArrivals());
+  const { store, receiveLaunchFile } = useArrivals();
+  const arrival = useStore(store);
+
+  useEffect(() => receiveLaunchFile(), [receiveLaunchFile]);
 
   useEffect(() => {
     const timer = setTimeout(() => void load().catch(noop), AFTER_FIRST_PAINT_MS);
@@ -18,6 +21,8 @@ export function useFilesUpkeep() {
   }, [load]);
 
   useEffect(() => {
-    if (arrival) navigation.navigate('Home', { screen: 'Files', params: arrival }, { pop: true });
-  }, [arrival, navigation]);
+    if (!arrival) return;
+    store.setState(null);
+    navigation.navigate('Home', { screen: 'Files', params: arrival }, { pop: true });
+  }, [arrival, navigation, store]);
 }

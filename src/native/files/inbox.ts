@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { Inbox, IncomingFile } from '../../ports/inbox';
 
@@ -30,9 +30,11 @@ const lent = (link: string): Handover => ({
 
 const handoverOf = (link: string) => (Platform.OS === 'ios' ? ownCopy : lent)(link);
 
-function fileAt(link: string | null): IncomingFile | null {
+function takeFileAt(link: string | null): IncomingFile | null {
   // On Android a file: link could name one of this app's private files.
   if (!link || !(Platform.OS === 'ios' ? /^file:.*Inbox\/[^/]+$/ : /^content:/).test(link)) return null;
+  // Or the next screen to be made would be handed it again.
+  clearInitialURL();
   const lastPart = link.replace(/[?#].*/, '').replace(/.*\//, '');
   const [, name] = attempt(() => decodeURIComponent(lastPart));
   const [, details] = attempt(() => {
@@ -54,11 +56,11 @@ export const inbox: Inbox = {
     }));
   },
 
-  launchFile: async () => fileAt(getLinkingURL()),
+  launchFile: async () => takeFileAt(getLinkingURL()),
 
   onOpened(listener) {
     addEventListener('url', ({ url }) => {
-      const file = fileAt(url);
+      const file = takeFileAt(url);
       if (file) listener(file);
     });
   },

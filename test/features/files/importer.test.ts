@@ -82,8 +82,9 @@ it('imports the file that the app was started with once, and each one opened lat
     const watch = vi.fn();
     const inbox = { launchFile: async () => launchFile, onOpened: (listener) => openedLater && listener(openedLater) };
     const arrivals = receiveOpenedFiles({ ...app, inbox, notices: { watch } });
+    arrivals.receiveLaunchFile();
     await Promise.all(watch.mock.calls.flat());
-    return { hasArrival: arrivals.getState() !== null, files: phone.filesOnDisk().length };
+    return { hasArrival: arrivals.store.getState() !== null, files: phone.filesOnDisk().length };
   }
 
   expect(await startWith(incoming('clip.mp4'))).toEqual({ hasArrival: true, files: 1 });

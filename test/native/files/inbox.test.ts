@@ -12,6 +12,7 @@ vi.mock('expo-file-system/legacy', () => import('../../fakes/expoFileSystem'));
 vi.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: system.picked }) }));
 vi.mock('expo-linking', () => ({
   getLinkingURL: () => system.launchLink,
+  clearInitialURL: () => (system.launchLink = null),
   addEventListener: (_, listener) => (system.open = (url) => listener({ url })),
 }));
 
@@ -30,6 +31,7 @@ it.each([
 
   expect(saved).toMatchObject([{ kind: 'video', path: expect.stringMatching(/\.mp4$/) }]);
   expect(await app.contents()).toEqual({ [name]: 'bytes' });
+  expect(await inbox.launchFile()).toBeNull();
 });
 
 it.each([
