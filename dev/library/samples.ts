@@ -42,7 +42,7 @@ export const samples: Record<LibraryKind, Sample[]> = {
   ],
   video: [
     clip('Apple harvest.mp4', 'orchard'),
-    clip('Crossing the strait.mp4', 'northern-passage-1'),
+    clip('Sleeper to the coast.mp4', 'night-train'),
     clip('IMG_0398.MP4', 'aurora'),
   ],
   audio: [

@@ -4,6 +4,7 @@ import { MediaContext } from '../features/media/context';
 import type { LocalMedia } from '../features/media/localMedia';
 import { createPlaylist } from '../features/media/playlist';
 import { createLocate } from '../features/media/sources';
+import { stayAwakeWhileServing } from '../features/media/stayingAwake';
 import { startStreaming } from '../features/media/streaming';
 import { MusicContext } from '../features/music/context';
 import { createMusic } from '../features/music/music';
@@ -29,6 +30,7 @@ export async function startMediaServices(platform: Platform, casting: CastingSer
   const shareFile = startStreaming({ ...platform, locate, notices, session, wifi, pictures });
   const music = createMusic({ claimAudio, locate, notices, session });
   const photos = createPlaylist();
+  stayAwakeWhileServing(platform, session);
 
   function castRequest(media: LocalMedia, list: readonly LocalMedia[]) {
     if (media.file.kind === 'audio') return music.castRequest(media, list);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { fileBeingServed } from '../../features/media/streaming';
+import { tvReadsFromPhone } from '../../features/media/stayingAwake';
 import { usePlatform } from '../../features/platform/context';
 import { useSession } from '../../features/session/context';
 import { Text } from '../kit';
@@ -8,7 +8,7 @@ import { Text } from '../kit';
 export function KeepOpenNote() {
   const { t } = useTranslation();
   const { system } = usePlatform();
-  const isServing = useSession((session) => fileBeingServed(session) !== null);
+  const isServing = useSession(tvReadsFromPhone);
   if (system.canRunInBackground || !isServing) return null;
   return (
     <Text variant="caption" color="inkMuted" centered>

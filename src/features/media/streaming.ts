@@ -1,6 +1,5 @@
 import { debounce } from 'es-toolkit';
 import pLimit from 'p-limit';
-import type { Unsubscribe } from '../../ports/events';
 import type { Platform } from '../../ports/platform';
 import { CastError } from '../../shared/castError';
 import type { Pictures } from '../files/pictures';
@@ -31,14 +30,11 @@ export function startStreaming({ streamServer, system, timings, locate, notices,
   /** Those given out since the server last started. */
   const liveUrls = new Set<string>();
   const oneAtATime = pLimit(1);
-  let letScreenSleep: Unsubscribe | undefined;
   let pausedItemId: string | null = null;
 
   // The wait carries the server over the gap between two items.
   const stopSoon = debounce(() => {
     liveUrls.clear();
-    letScreenSleep?.();
-    letScreenSleep = undefined;
     notices.watch(streamServer.stop());
   }, timings.pollMs);
 
@@ -55,7 +51,6 @@ export function startStreaming({ streamServer, system, timings, locate, notices,
       stillWanted(refId).kind === 'photo' ? { uri: await pictures.jpegForTv(file.uri), mimeType: 'image/jpeg' } : file,
     );
     stillWanted(refId);
-    if (!system.canRunInBackground) letScreenSleep ??= system.keepScreenAwake();
     const url = await streamServer.share(uri, mimeType);
     liveUrls.add(url);
     return { url, mimeType };

@@ -17,7 +17,7 @@ const joinPages = ({ pages }: InfiniteData<Listed[]>) => uniqBy(pages.flat(), ({
 /** The device library's items of one kind, a page at a time. It is left unread unless `isAllowed`. */
 export function useLibrary(kind: LibraryKind, isAllowed: boolean) {
   const { library, system } = usePlatform();
-  const { data, isLoading, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, isLoading, isError, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: ['library', kind],
     queryFn: async ({ pageParam }) => listLibrary(await library.list(kind, pageParam, PAGE_SIZE), kind),
     initialPageParam: 0,
@@ -40,7 +40,7 @@ export function useLibrary(kind: LibraryKind, isAllowed: boolean) {
     isLoading,
     hasFailed: isAllowed && isError,
     hasMore: isAllowed && hasNextPage,
-    loadMore: () => void (isAllowed && hasNextPage && !isFetching && !isError && fetchNextPage()),
+    loadMore: () => void (isAllowed && hasNextPage && !isFetchingNextPage && !isError && fetchNextPage()),
     retry: () => void refetch(),
   };
 }

@@ -29,7 +29,7 @@ export const media = {
     },
     limited: 'Only the photos you chose are shown',
   },
-  source: { documents: 'My Documents', library: 'On this phone' },
+  source: { documents: 'My Documents', library: 'Phone library' },
   noMusicLibrary: "Songs in Apple's Music app can't be listed. Import song files, or send them over Wi-Fi.",
   addFiles: 'Add files',
   chooseMore: 'Choose more',

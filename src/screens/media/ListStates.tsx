@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -67,6 +68,7 @@ function LimitedBanner({ title, onChosen }: { title: string; onChosen(): void })
 
 export function NothingListed({ list: { kind, access, hasLibrary, library, documentsStatus } }: { list: MediaList }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const icon = icons[kind];
 
   if (library.hasFailed || documentsStatus === 'failed') return null;
@@ -84,6 +86,10 @@ export function NothingListed({ list: { kind, access, hasLibrary, library, docum
       icon={icon}
       title={t(`media.${kind}.empty.title`)}
       message={hasLibrary ? t(`media.${kind}.empty.message`) : t('media.noMusicLibrary')}
+      action={{
+        label: t('media.addFiles'),
+        onPress: () => navigation.navigate('Home', { screen: 'Files' }, { pop: true }),
+      }}
     />
   );
 }

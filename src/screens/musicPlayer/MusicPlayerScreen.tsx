@@ -15,7 +15,7 @@ import { OutputButton } from './OutputButton';
 import { useDeck, type Deck } from './useDeck';
 
 /** What the header, the title and the controls leave to the cover. */
-const AROUND_COVER = 500;
+const AROUND_COVER = 450;
 
 export function MusicPlayerScreen() {
   const { t } = useTranslation();

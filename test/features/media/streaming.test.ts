@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { stayAwakeWhileServing } from '../../../src/features/media/stayingAwake';
 import { startStreaming } from '../../../src/features/media/streaming';
 import { createStreamServer } from '../../../src/lan/stream/server';
 import { createEmitter } from '../../../src/shared/emitter';
@@ -29,11 +30,12 @@ async function serving({ canRunInBackground = true, locateSec = 0 } = {}) {
       seen.wakeLocks++;
       return () => seen.wakeLocks--;
     }
+    const platform = { timings: standardTimings, system: { on: system.on, canRunInBackground, keepScreenAwake } };
+    stayAwakeWhileServing(platform, room.session);
     shareFile = startStreaming({
       ...room,
       streamServer,
-      timings: standardTimings,
-      system: { on: system.on, canRunInBackground, keepScreenAwake },
+      ...platform,
       pictures: { jpegForTv: async (uri) => `${uri}.jpg` },
       async locate(refId) {
         await new Promise((resolve) => setTimeout(resolve, locateSec * 1000));
@@ -77,6 +79,14 @@ test.each([
   await end(room);
   await pass(2);
   expect(room.seen).toMatchObject({ listening: 0, wakeLocks: 0 });
+});
+
+test('a lost TV lets an iPhone sleep', async () => {
+  const room = await serving({ canRunInBackground: false });
+  await room.cast(aSong('one'));
+  room.phone.setWifi(null);
+  await pass(60);
+  expect(room.seen.wakeLocks).toBe(0);
 });
 
 test('a download that ends after Stop starts no server', async () => {

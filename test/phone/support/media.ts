@@ -1,8 +1,6 @@
 import { expoModules } from './nativeModules';
 import { isAndroid } from './phone';
 
-jest.unmock('expo-video');
-
 export const assetId = isAndroid ? 'content://media/external/video/media/7' : 'ph://7A0C/L0/001';
 
 const refId = `library:${assetId}`;
@@ -16,31 +14,12 @@ export const routeParams = {
 /** What the native library holds of every kind, and the queries that it has run. */
 export const library = { size: 1, queries: [] };
 
-/** The newest native players. */
-export const players = { audio: null, video: null };
-
-const playerClass = (name, methods) =>
-  class extends globalThis.expo.SharedObject {
-    calls = [];
-    constructor(source) {
-      super();
-      players[name] = Object.assign(this, { source });
-    }
-    static {
-      for (const method of methods) {
-        this.prototype[method] = function (...args) {
-          this.calls.push([method, ...args]);
-        };
-      }
-    }
-  };
-
-expoModules.ExpoVideo = { VideoPlayer: playerClass('video', ['play', 'pause', 'replace', 'replaceAsync', 'release']) };
-
-Object.assign(expoModules.ExpoAudio, {
-  setAudioModeAsync: jest.fn(async () => {}),
-  AudioPlayer: playerClass('audio', ['play', 'pause', 'replace', 'setActiveForLockScreen']),
-});
+expoModules.ExpoVideo = {
+  VideoPlayer: class extends globalThis.expo.SharedObject {
+    pause() {}
+    release() {}
+  },
+};
 
 Object.assign(expoModules.ExpoMediaLibraryNext, {
   addListener: () => ({ remove() {} }),
