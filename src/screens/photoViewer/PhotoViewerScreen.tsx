@@ -29,7 +29,7 @@ const intervals = [3, 5, 10] as const;
 function followingTv(session: Session) {
   const { cast, tv, state, failure } = session;
   const hasPhoto = cast && detailsOf(cast.item).kind === 'photo' && (isCasting(session) || failure?.step === 'load');
-  return hasPhoto && tv ? { name: tv.name, state } : null;
+  return hasPhoto && tv ? { name: tv.name, state, errorCode: session.errorCode } : null;
 }
 
 export function PhotoViewerScreen() {
@@ -61,7 +61,9 @@ function Viewer(params: StackRoutes['PhotoViewer']) {
     if (shown && tv) session.cast(castRequest(shown, photos));
   }
 
-  const slideshow = useSlideshow(photo?.refId, !!tv && !isOnTv, () => show((index + 1) % photos.length));
+  // One damaged photo does not end the show.
+  const waitsForTv = !!tv && !isOnTv && tv.errorCode !== 'fileUnavailable';
+  const slideshow = useSlideshow(photo?.refId, waitsForTv, () => show((index + 1) % photos.length));
 
   if (!photo) {
     return (
