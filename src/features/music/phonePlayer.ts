@@ -37,13 +37,14 @@ export function createPhonePlayer({ locate, notices, claimAudio }: PhonePlayerNe
   let attempt: Attempt | null = null;
 
   function hear(status: AudioStatus) {
-    const { playback, durationSec } = store.getState();
+    const { track, playback } = store.getState();
     if (!attempt?.handedOver || playback === 'failed') return;
     if (status.error) return store.setState({ playback: 'failed' });
     if (!status.isLoaded) return;
     if (status.didJustFinish) return playback === 'loading' ? undefined : finish();
 
-    store.setState({ durationSec: status.duration > 0 ? status.duration : durationSec });
+    // A length that is known wins, since a player only estimates that of a raw AAC memo.
+    if (!track?.file.durationSec && status.duration > 0) store.setState({ durationSec: status.duration });
     if (playback === 'loading') return begin(attempt);
     if (status.isBuffering) return;
     store.setState({ playback: status.playing ? 'playing' : 'paused', positionSec: status.currentTime });
