@@ -1,8 +1,9 @@
-import { Mutex } from 'es-toolkit';
+import { compact, Mutex } from 'es-toolkit';
 import type { ZodType } from 'zod';
 import type { Unsubscribe } from '../../ports/events';
 import type { Repository } from '../../ports/repository';
 import { createEmitter } from '../../shared/emitter';
+import { inSlices } from '../../shared/slices';
 
 export class StorageError extends Error {
   override readonly name = 'StorageError';
@@ -30,12 +31,9 @@ export async function openCollection<Item extends { id: string }>(
 ): Promise<Collection<Item>> {
   type Change = { id: string; value: Item | null };
 
-  const stored = new Map<string, Item>();
   const records = await repository.readAll(name);
-  for (const record of records) {
-    const { data } = schema.safeParse(record);
-    if (data) stored.set(data.id, data);
-  }
+  const valid = await inSlices(records, (slice) => compact(slice.map((record) => schema.safeParse(record).data)));
+  const stored = new Map<string, Item>(valid.map((item) => [item.id, item]));
   repository.noteUnreadable?.(name, records.length - stored.size);
   const shown = new Map(stored);
   const events = createEmitter<{ changed: [] }>();
