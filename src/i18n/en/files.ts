@@ -16,6 +16,7 @@ export const files = {
   nothingToQueue: 'Only videos, music and photos can be cast.',
   showInFolder: 'Show in folder',
   location: 'Folders above',
+  inFolder: 'in {{folder}}',
   emptyFolder: 'Empty',
   items_one: '{{count}} item',
   items_other: '{{count}} items',

@@ -9,6 +9,7 @@ export function Breadcrumbs({ trail, onOpen }: { trail: Folder[]; onOpen(folderI
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
   const above = [{ id: null, name: t('files.title') }, ...trail.slice(0, -1)];
+  const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <ScrollView
@@ -19,12 +20,13 @@ export function Breadcrumbs({ trail, onOpen }: { trail: Folder[]; onOpen(folderI
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.trail}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onLayout={showEnd}
+      onContentSizeChange={showEnd}
     >
       {above.map(({ id, name }) => (
         <Fragment key={id ?? 'top'}>
           <Tappable onPress={() => onOpen(id)}>
-            <Text variant="label" color="accent" numberOfLines={1} style={styles.name}>
+            <Text variant="label" color="accent" centered numberOfLines={1} style={styles.name}>
               {name}
             </Text>
           </Tappable>
@@ -40,5 +42,5 @@ export function Breadcrumbs({ trail, onOpen }: { trail: Folder[]; onOpen(folderI
 
 const styles = StyleSheet.create({
   trail: { alignItems: 'center', gap: space.xs },
-  name: { maxWidth: 200 },
+  name: { maxWidth: 160 },
 });

@@ -9,13 +9,14 @@ import { TabPage } from '../../components/Page';
 import { useDocuments, useDocumentsStatus, useTree } from '../../features/files/context';
 import type { FolderId } from '../../features/files/records';
 import type { TabRoutes } from '../../shared/routes';
-import { layout } from '../../theme/layout';
+import { layout, useBreakpoints } from '../../theme/layout';
 import { FolderView } from './FolderView';
 
 export function FilesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, 'Files'>>();
   const { params } = useRoute<RouteProp<TabRoutes, 'Files'>>();
+  const { isNarrow } = useBreakpoints();
   const { load } = useDocuments();
   const status = useDocumentsStatus();
   const trail = useTree().trailTo(params?.folderId ?? null);
@@ -27,7 +28,7 @@ export function FilesScreen() {
   );
 
   return (
-    <TabPage title={t('files.title')} scrolls={status === 'failed'} hidesHeaderWhenFlat>
+    <TabPage title={t(isNarrow ? 'files.tab' : 'files.title')} scrolls={status === 'failed'} hidesHeaderWhenFlat>
       {status === 'ready' && <FolderView key={trail.at(-1)?.id} trail={trail} onOpenFolder={openFolder} />}
       {status === 'loading' && (
         <View style={[layout.fill, layout.centered]}>

@@ -10,8 +10,8 @@ function contentsOf(entry: Entry, tree: Tree): string {
   return count === 0 ? t('files.emptyFolder') : joinDetails(t('files.items', { count }), formatSize(sizeBytes));
 }
 
-/** "12 items · 184 MB · Today", or "Camera · 0:42 · 48 MB · 4 Jan" with its folder. */
+/** "12 items · 184 MB · Today", or "0:42 · 48 MB · 4 Jan · in Camera" with its folder. */
 export function describeEntry(entry: Entry, tree: Tree, withFolder: boolean): string {
   const folder = withFolder && tree.trailTo(parentOf(entry)).at(-1)?.name;
-  return joinDetails(folder, contentsOf(entry, tree), formatDay(entry.createdAt));
+  return joinDetails(contentsOf(entry, tree), formatDay(entry.createdAt), folder && t('files.inFolder', { folder }));
 }
