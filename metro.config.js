@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { bundleInjected } = require('./scripts/bundleInjected');
+const { metroConfig } = require('./scripts/metroConfig');
 
-bundleInjected();
-
-module.exports = getDefaultConfig(__dirname);
+module.exports = metroConfig(__dirname);

@@ -1,10 +1,9 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { bundleInjected } = require('../scripts/bundleInjected');
+const { metroConfig } = require('../scripts/metroConfig');
 
-bundleInjected();
-
-const config = getDefaultConfig(__dirname);
+const config = metroConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
+// Terser's fast mode. This bundle only crosses loopback, so its build time matters more than its size.
+config.transformer.minifierConfig = { ...config.transformer.minifierConfig, compress: false };
 
 module.exports = config;

@@ -10,7 +10,7 @@ import { bundleInjected } from '../../../scripts/bundleInjected';
 const root = path.join(__dirname, '../../..');
 const bundleFolder = path.join(root, '.cache/web');
 const stampFile = path.join(bundleFolder, 'sources.sha256');
-const sources = ['App.tsx', 'package-lock.json', 'babel.config.js', 'assets', 'src', 'dev'];
+const sources = ['App.tsx', 'package-lock.json', 'babel.config.js', 'scripts/metroConfig.js', 'assets', 'src', 'dev'];
 
 function filesIn(place) {
   if (!fs.statSync(place).isDirectory()) return [place];
