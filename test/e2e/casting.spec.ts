@@ -3,6 +3,7 @@ import { asQueue, film, playQueue } from './support/queued';
 import { button, expectPlayFrom, onBothProtocols, remoteShows, skipTo } from './support/watching';
 
 const quickPolls = { pollMs: 200, pausedPollMs: 200, savePositionMs: 200 };
+const quickToGiveUp = { ...quickPolls, commandMs: 2500 };
 
 const slider = (page, name) => page.getByRole('slider', { name });
 const heading = (page, name) => page.getByRole('heading', { name });
@@ -116,7 +117,12 @@ onBothProtocols(
 
       await expectPlayFrom(world, await savedPosition(app), () => button(page, 'Retry').click());
     });
+  },
+  { seedsFirst: true, timings: quickToGiveUp },
+);
 
+onBothProtocols(
+  () => {
     test('auto-connect finds the last TV on a new port, and Disconnect lets it go', async ({ app, page, tv }) => {
       await app.connect();
       await expect.poll(() => app.records('devices')).toHaveLength(1);
@@ -134,7 +140,7 @@ onBothProtocols(
       await expect(button(page, 'Connect a TV')).toBeVisible();
     });
   },
-  { timings: { ...quickPolls, commandMs: 2500 } },
+  { timings: quickToGiveUp },
 );
 
 test.describe('the queue', () => {

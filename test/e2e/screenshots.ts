@@ -13,7 +13,7 @@ const picturesFit = (canvases) =>
     return Math.abs(width / height - clientWidth / clientHeight) < 0.01;
   });
 
-testEachScene(async (page, name) => {
+async function photograph(page, name) {
   for (const size of sizes) {
     await page.setViewportSize(size);
     for (const colorScheme of ['light', 'dark']) {
@@ -23,4 +23,6 @@ testEachScene(async (page, name) => {
       await page.screenshot({ path: `screenshots/${kebabCase(name)}-${size.width}-${colorScheme}.png` });
     }
   }
-});
+}
+
+testEachScene(photograph, { withVariants: true });

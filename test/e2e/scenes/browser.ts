@@ -19,7 +19,7 @@ const showing = (name, path, text, setup = {}) => ({
 
 const renewing = (name, slug, text, { details = {}, change = () => {}, renewalMs = 500 } = {}) => ({
   name: `renewal ${name}`,
-  setup: { timings: { slowStartMs: 1000, renewalMs } },
+  setup: { seedsFirst: true, timings: { slowStartMs: 1000, renewalMs } },
   async arrange({ app, page, site }) {
     const entry = entryFor(site, slug, details);
     await app.seed({ history: [entry] });
@@ -34,6 +34,7 @@ export const scenes = [
   { name: 'first start page', arrange: ({ app }) => app.openTab('Browser') },
   {
     name: 'start page',
+    setup: { seedsFirst: true },
     async arrange({ app, site }) {
       await app.seed({ history: someEvenings(site), recentSites: recentSites(site) });
       await app.openTab('Browser');
@@ -41,6 +42,7 @@ export const scenes = [
   },
   {
     name: 'typing',
+    setup: { seedsFirst: true },
     async arrange({ app, page, site }) {
       await app.seed({ history: someEvenings(site), recentSites: recentSites(site) });
       await app.openTab('Browser');
@@ -48,19 +50,8 @@ export const scenes = [
     },
   },
   showing('page', '/valley', 'Videos found (1)'),
-  showing('press play', '/lighthouse', 'Press play to find the video'),
   showing('pop-up blocked', '/festival', 'Pop-up blocked'),
   showing('not found', '/nowhere', 'Page not found'),
-  showing('offline', '/valley', "You're offline", { hasWifi: false }),
-  showing('video link', '/media/valley.mp4', 'Add to queue'),
-  {
-    name: 'crashed',
-    async arrange({ app, page }) {
-      await app.browse('/');
-      await app.crashWebPage();
-      await button(page, 'Reload the page').waitFor();
-    },
-  },
   {
     name: 'videos found',
     setup: { timings: { pollMs: 200, pausedPollMs: 200 } },
@@ -100,6 +91,23 @@ export const scenes = [
       await page.getByText('no link for a TV').waitFor();
     },
   },
+  renewing('needs play', 'lighthouse', 'Press play on the page'),
+  renewing('unsure', 'northern-passage', 'None of these', { details: { durationSec: null } }),
+  renewing('page gone', 'salt-road', 'page is gone', { change: (site) => site.takeDown('salt-road') }),
+];
+
+export const variants = [
+  showing('press play', '/lighthouse', 'Press play to find the video'),
+  showing('offline', '/valley', "You're offline", { hasWifi: false }),
+  showing('video link', '/media/valley.mp4', 'Add to queue'),
+  {
+    name: 'crashed',
+    async arrange({ app, page }) {
+      await app.browse('/');
+      await app.crashWebPage();
+      await button(page, 'Reload the page').waitFor();
+    },
+  },
   {
     name: 'address bar',
     async arrange({ app, page }) {
@@ -108,8 +116,5 @@ export const scenes = [
     },
   },
   renewing('looking', 'lighthouse', 'Getting a fresh link', { renewalMs: 600_000 }),
-  renewing('needs play', 'lighthouse', 'Press play on the page'),
-  renewing('unsure', 'northern-passage', 'None of these', { details: { durationSec: null } }),
   renewing('video gone', 'salt-road', 'no longer has the video', { change: (site) => site.replaceVideo('salt-road') }),
-  renewing('page gone', 'salt-road', 'page is gone', { change: (site) => site.takeDown('salt-road') }),
 ];

@@ -20,7 +20,7 @@ const evening = (site) => ['valley', 'northern-passage', 'hedgerow'].map((slug) 
 
 const remote = (name, text, { setup = {}, queue = evening, history = () => [], then = async () => {} } = {}) => ({
   name,
-  setup,
+  setup: { seedsFirst: true, ...setup },
   async arrange(world) {
     await playQueue(world, queue(world.site), { history: history(world.site) });
     await then(world);
@@ -45,7 +45,6 @@ export const scenes = [
     setup: { launch: false, repository: { readAll: () => Promise.reject(new Error('disk I/O error')) } },
     arrange: ({ page, host }) => page.goto(host.appUrl).then(() => sees(page, "couldn't open its storage")),
   },
-  { name: 'no Wi-Fi', setup: { hasWifi: false }, arrange: ({ page }) => sees(page, 'No Wi-Fi') },
   remote('now playing', 'Continue watching', {
     history: someEvenings,
     async then({ app, page }) {
@@ -55,10 +54,7 @@ export const scenes = [
   }),
 
   picker('list', { tvs: fullHouse }, 'Speaker'),
-  picker('mirroring only', { tvs: tvWith({ mirrorOnly: true }) }, 'Screen mirroring only'),
   picker('empty', { tvs: [], timings: { scanMs: 300 } }, 'No TVs found'),
-  picker('denied', { permissions: { localNetwork: 'denied' } }, 'Discovery is blocked'),
-  picker('no Wi-Fi', { hasWifi: false }, 'Choose a TV'),
   picker('failed connect', { timings: { scanMs: 500, commandMs: 1000 } }, 'Retry', async ({ page, tv }) => {
     await button(page, /^Living Room/).waitFor();
     tv.setCondition('unplugged');
@@ -70,17 +66,7 @@ export const scenes = [
   }),
 
   { name: 'remote with no TV', arrange: ({ app }) => app.openTab('Remote') },
-  { name: 'remote ready', arrange: ({ app }) => app.connect().then(() => app.openTab('Remote')) },
   remote('remote resumed', /^Playing$/, { history: (site) => [entryFor(site, 'valley')] }),
-  remote('remote live', /^Playing$/, {
-    queue: (site) => [
-      film(site, 'harbour', {
-        mediaUrl: `${site.url}/streams/harbour/master.m3u8`,
-        mediaType: 'hls',
-        mimeType: 'application/vnd.apple.mpegurl',
-      }),
-    ],
-  }),
   remote('remote with long titles on a limited TV', "can't skip", {
     setup: {
       tvs: [
@@ -99,9 +85,26 @@ export const scenes = [
   remote('remote failure', 'Try Google Cast', {
     setup: { tvs: [{ ...homeTvs.den, quirks: { formats: [], strictMetadata: true } }] },
   }),
+  remote('queue menu', 'Move up', { then: ({ page }) => button(page, /^More for A Year/).click() }),
+];
+
+export const variants = [
+  { name: 'no Wi-Fi', setup: { hasWifi: false }, arrange: ({ page }) => sees(page, 'No Wi-Fi') },
+  picker('mirroring only', { tvs: tvWith({ mirrorOnly: true }) }, 'Screen mirroring only'),
+  picker('denied', { permissions: { localNetwork: 'denied' } }, 'Discovery is blocked'),
+  picker('no Wi-Fi', { hasWifi: false }, 'Choose a TV'),
+  { name: 'remote ready', arrange: ({ app }) => app.connect().then(() => app.openTab('Remote')) },
+  remote('remote live', /^Playing$/, {
+    queue: (site) => [
+      film(site, 'harbour', {
+        mediaUrl: `${site.url}/streams/harbour/master.m3u8`,
+        mediaType: 'hls',
+        mimeType: 'application/vnd.apple.mpegurl',
+      }),
+    ],
+  }),
   remote('remote lost TV', 'Lost touch', {
     setup: { timings: { pollMs: 200 } },
     then: ({ page, tv }) => remoteShows(page, 'Playing').then(() => tv.setCondition('unplugged')),
   }),
-  remote('queue menu', 'Move up', { then: ({ page }) => button(page, /^More for A Year/).click() }),
 ];

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { createMemoryRepository } from '../../fakes/memoryRepository';
 import { startWorld } from './world';
 
 export { homeTvs } from '../../../dev/home';
@@ -9,13 +10,14 @@ const parts = ['app', 'host', 'network', 'phone', 'site', 'tv', 'tvs'];
 /**
  * Each test starts on the Cast tab of a new install, in a world of its own. `test.use({ setup })` takes the options of
  * `startWorld`, `launch: false`, and `allowedErrors`: patterns for the console errors that the test provokes.
+ * `seedsFirst` spares a launch in a test that opens with `app.seed`: the host then keeps its records.
  */
 export const test = base.extend({
   setup: [{}, { option: true }],
   world: [
     async ({ page, setup }, run) => {
-      const { launch = true, allowedErrors = [], ...options } = setup;
-      const world = await startWorld(page, options);
+      const { seedsFirst = false, launch = !seedsFirst, allowedErrors = [], ...options } = setup;
+      const world = await startWorld(page, seedsFirst ? { repository: createMemoryRepository(), ...options } : options);
       try {
         if (launch) await world.app.launch();
         await run(world);

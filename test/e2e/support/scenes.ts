@@ -6,11 +6,15 @@ import { test } from './fixture';
 const folder = path.join(__dirname, '../scenes');
 const load = createRequire(__filename);
 
-/** Declares a test for each `{ name, setup?, arrange(world) }` in the `scenes` that a file in scenes/ exports. */
-export function testEachScene(inspect) {
+/**
+ * Declares a test for each `{ name, setup?, arrange(world) }` in the `scenes` that a file in scenes/ exports. It may
+ * also export `variants`, which show the controls of a scene with other words or data.
+ */
+export function testEachScene(inspect, { withVariants = false } = {}) {
   for (const file of readdirSync(folder)) {
     const area = path.parse(file).name;
-    for (const { name, setup = {}, arrange } of load(path.join(folder, file)).scenes) {
+    const { scenes, variants = [] } = load(path.join(folder, file));
+    for (const { name, setup = {}, arrange } of withVariants ? [...scenes, ...variants] : scenes) {
       test.describe(() => {
         test.use({ setup });
         test(`${area}: ${name}`, async ({ world }) => {
