@@ -9,10 +9,10 @@ import { buildTree } from './tree';
 export type Catalogue = Awaited<ReturnType<typeof openCatalogue>>;
 
 /** A record is removed only once its file is gone. Should storage refuse that, the next launch removes it. */
-const withSureRemoval = ({ readAll, write }: Repository): Repository => ({
-  readAll,
+const withSureRemoval = (repository: Repository): Repository => ({
+  ...repository,
   write(collection, changes) {
-    const written = write(collection, changes);
+    const written = repository.write(collection, changes);
     return changes.every(({ value }) => value === null) ? written.catch(noop) : written;
   },
 });
