@@ -12,5 +12,7 @@ export async function isVideoDownload(fetch: Fetch, url: string): Promise<boolea
   // The page view has requested this address already, so it stands as its own page.
   const facts = await lookUp(fetch, url, url, request.signal).catch(() => null);
   clearTimeout(deadline);
+  // On iOS a body that is no longer read goes on downloading until its request is aborted.
+  request.abort();
   return Boolean(facts?.format);
 }

@@ -13,8 +13,9 @@ const CLIP = 'https://cdn.example/clip.mp4';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const fetch = async (url) =>
-  new Response('bytes', { headers: { 'content-type': new URL(url).searchParams.get('type') ?? '' } });
+const fetch = vi.fn(
+  async (url) => new Response('bytes', { headers: { 'content-type': new URL(url).searchParams.get('type') ?? '' } }),
+);
 
 async function browsing(url = HOME) {
   const [notices, messages] = [createNotices(), []];
@@ -102,6 +103,7 @@ it.each([
   page.onDownload(`${HOME}get?type=${type}`);
   await vi.advanceTimersByTimeAsync(200);
   expect([page.videos().length, now().isSheetOpen, messages]).toEqual([listed, listed > 0, said]);
+  expect(fetch.mock.calls.filter(([, { signal }]) => !signal.aborted)).toEqual([]);
 });
 
 describe('what is blocked', () => {
