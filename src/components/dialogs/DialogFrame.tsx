@@ -1,7 +1,9 @@
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from '@gluestack-ui/themed';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '../../theme/layout';
 import { useTransition } from '../../theme/motion';
 import { radius, sizes, space } from '../../theme/tokens';
 import { Button, Text } from '../kit';
@@ -21,22 +23,29 @@ interface Props extends Closable {
 
 export function DialogFrame({ isOpen, onClose, title, message, children, closesOutside }: Props) {
   const transition = useTransition();
+  const { top } = useSafeAreaInsets();
   return (
-    <AlertDialog isOpen={isOpen} onClose={onClose} closeOnOverlayClick={closesOutside} avoidKeyboard>
+    <AlertDialog isOpen={isOpen} onClose={onClose} closeOnOverlayClick={closesOutside}>
       <AlertDialogBackdrop {...transition} />
-      <AlertDialogContent aria-label={title} {...transition} shadowOpacity={0} style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="title" numberOfLines={4}>
-            {title}
-          </Text>
-          {message ? <Text color="inkMuted">{message}</Text> : null}
-          {children}
-        </ScrollView>
-      </AlertDialogContent>
+      {/* gluestack's own `avoidKeyboard` clears half the keyboard on iOS, and none of it on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, layout.centered, styles.room, { paddingTop: top }]}
+      >
+        <AlertDialogContent aria-label={title} {...transition} shadowOpacity={0} style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="title" numberOfLines={4}>
+              {title}
+            </Text>
+            {message ? <Text color="inkMuted">{message}</Text> : null}
+            {children}
+          </ScrollView>
+        </AlertDialogContent>
+      </KeyboardAvoidingView>
     </AlertDialog>
   );
 }
@@ -52,6 +61,7 @@ export function DialogButtons({ onCancel, ...main }: ComponentProps<typeof Butto
 }
 
 const styles = StyleSheet.create({
+  room: { pointerEvents: 'box-none' },
   dialog: { width: '90%', maxWidth: sizes.dialog, maxHeight: '85%', flexShrink: 1, borderRadius: radius.xl },
   content: { gap: space.sm, padding: space.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.md },
