@@ -1,9 +1,10 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry, DeviceEventEmitter, KeyboardAvoidingView } from 'react-native';
 import { areas } from '../../src/app/navigation/areas';
 import { HomeTabs } from '../../src/app/navigation/HomeTabs';
+import { ServicesProvider } from '../../src/app/ServicesProvider';
 import { answerRequest, reactNativeModules } from './support/nativeModules';
-import { phone, settle } from './support/phone';
+import { isAndroid, phone, settle } from './support/phone';
 import { routeParams as filesParams } from './support/files';
 import { routeParams as mediaParams } from './support/media';
 import { routeParams as captureParams } from './support/capture';
@@ -81,6 +82,30 @@ test('Device Picker lists the TVs that answer through the native modules', async
 test('the Browser shows its page in the native web view', async () => {
   await open('Home', { screen: 'Browser', params: params.Browser });
   expect(screen.UNSAFE_getByType('RNCWebView').props.newSource.uri).toBe(params.Browser.url);
+});
+
+test('a root that is mounted again takes up the services that are still running', async () => {
+  const services = () => screen.UNSAFE_getByType(ServicesProvider).props.services;
+  await open('Home');
+  const first = services();
+  screen.unmount();
+  await open('Home');
+  expect(services() === first).toBe(true);
+});
+
+test('a dialog makes room for the whole keyboard', async () => {
+  await open('DevicePicker');
+  fireEvent.press(screen.getByRole('button', { name: /^Add by address/ }));
+  await act(() => settle(500));
+  const room = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
+  fireEvent(room(), 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } } });
+
+  await act(async () => {
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 300 };
+    DeviceEventEmitter.emit(isAndroid ? 'keyboardDidShow' : 'keyboardWillShow', { endCoordinates });
+    await settle();
+  });
+  expect(room()).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('a phone with no Wi-Fi says so', async () => {

@@ -1,9 +1,9 @@
 import '../../i18n';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import regular from '../../../assets/fonts/Figtree_400Regular.ttf';
@@ -14,14 +14,13 @@ import { fonts } from '../../theme/tokens';
 import { startServices } from '../services';
 import { ServicesProvider } from '../ServicesProvider';
 import { Breakdown } from './Breakdown';
+import { queries } from './queries';
 import { Shell } from './Shell';
 import { Themed } from './Themed';
 
 void SplashScreen.preventAutoHideAsync();
 
 const fontFiles = { ...Ionicons.font, [fonts.regular]: regular, [fonts.semiBold]: semiBold, [fonts.bold]: bold };
-// Queries read the phone, not the internet: they must not wait for a connection, and a second try gains nothing.
-const local = { networkMode: 'always', retry: false } as const;
 
 interface Props {
   platform: Platform;
@@ -29,7 +28,6 @@ interface Props {
 }
 
 export function Launch(props: Props) {
-  const [queries] = useState(() => new QueryClient({ defaultOptions: { queries: local, mutations: local } }));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,4 +1,5 @@
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { queries } from '../../../src/app/providers/queries';
 import { expoModules, reactNativeModules } from './nativeModules';
 import { phone, resetPhone } from './phone';
 import './files';
@@ -26,4 +27,5 @@ jest.spyOn(console, 'log').mockImplementation();
 beforeEach(() => {
   jest.useFakeTimers();
   resetPhone();
+  queries.clear();
 });
