@@ -93,6 +93,16 @@ export function createLineup(core: SessionCore, playback: Playback) {
     });
   }
 
+  /** The Remote and Previous would go on showing what was watched last. */
+  function forgetWhatIsOver() {
+    const session = core.now();
+    if (session.cast && !session.cast.endedBy) return;
+    const { waiting } = queue.store.getState();
+    queue.remove((item) => !waiting.includes(item));
+    if (session.cast) core.dispatch({ type: 'castDropped' });
+  }
+
+  core.history.on('cleared', forgetWhatIsOver);
   playback.on('finished', () => step('finished') || runOut());
   playback.on('began', timePhoto);
   playback.on('rejoined', timePhoto);

@@ -45,7 +45,8 @@ export async function createRecovery(core: SessionCore, playback: Playback, line
       return false;
     }
     const { entryId, url, startSec } = stored;
-    core.dispatch({ type: 'castStarted', cast: { item, entryId, url, startSec } });
+    const savedSec = core.history.get(entryId ?? '')?.lastPositionSec;
+    core.dispatch({ type: 'castStarted', cast: { item, entryId, url, startSec }, savedSec });
     playback.rejoin(turn, status);
     return true;
   }

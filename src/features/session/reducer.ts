@@ -11,7 +11,7 @@ export type SessionEvent =
   | { type: 'connectStarted'; tv: Tv }
   | { type: 'connected'; tv: Tv; deviceId: string }
   | { type: 'disconnected' }
-  | { type: 'castStarted'; cast: Pick<ActiveCast, 'item' | 'entryId' | 'url' | 'startSec'> }
+  | { type: 'castStarted'; cast: Pick<ActiveCast, 'item' | 'entryId' | 'url' | 'startSec'>; savedSec?: number }
   | { type: 'linkSent'; url: string }
   | { type: 'startDragged' }
   | { type: 'tvReported'; status: TvStatus }
@@ -59,12 +59,14 @@ function after(session: SessionFacts, event: SessionEvent): SessionFacts {
       return noSession;
     case 'castStarted': {
       const { item, startSec } = event.cast;
+      const reachedStart = startSec === 0;
+      const confirmedSec = reachedStart ? (event.savedSec ?? null) : null;
       return {
         ...session,
         ...nothingCast,
-        cast: { ...event.cast, reachedStart: startSec === 0, confirmedSec: null, seekTargetSec: null, endedBy: null },
+        cast: { ...event.cast, reachedStart, confirmedSec, seekTargetSec: null, endedBy: null },
         playback: 'loading',
-        positionSec: startSec,
+        positionSec: confirmedSec ?? startSec,
         durationSec: detailsOf(item).durationSec ?? 0,
       };
     }

@@ -25,15 +25,21 @@ function recordOf({ cast, deviceId }: Session): StoredCast | undefined {
 /** Notes what is being cast and to which TV, so that it can be rejoined, even by the next launch. */
 export async function keepCastStored({ repository, store, notices }: SessionCore) {
   const records = await openCollection(repository, 'cast', storedCastSchema);
-  const forget = () => notices.watch(records.remove(records.all().map(({ id }) => id)));
+  /** A TV that is let go plays on. Picking it again rejoins the film, but the next launch leaves it alone. */
+  let leftPlaying: StoredCast | undefined;
+
+  function forget() {
+    leftPlaying = undefined;
+    notices.watch(records.remove(records.all().map(({ id }) => id)));
+  }
 
   store.subscribe((session, before) => {
     const record = recordOf(session);
     if (isEqual(record, recordOf(before))) return;
     if (record) notices.watch(records.put([record]));
-    // A TV that was let go plays on, and picking it again rejoins the film.
-    else if (session.tv) forget();
+    else forget();
+    if (!session.tv) leftPlaying = recordOf(before);
   });
 
-  return { get: () => records.get('cast'), forget };
+  return { get: () => records.get('cast') ?? leftPlaying, forget };
 }

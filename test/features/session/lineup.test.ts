@@ -67,6 +67,16 @@ describe('what plays next', () => {
     expect(room.now().state).toBe('stopped');
   });
 
+  it('is never a stopped film once History has been cleared', async () => {
+    const room = await inLivingRoom();
+    await room.cast(aFilm('one'));
+    await room.watchUntil(252, aFilm('two'));
+    room.queue.add([aFilm('three')]);
+    await room.history.clear();
+    expect(room.now().cast).toBeNull();
+    expect(room.queue.store.getState()).toMatchObject({ played: [], current: null, waiting: [aFilm('three')] });
+  });
+
   it('is never a deleted file', async () => {
     const room = await inLivingRoom();
     await room.cast(aSong('one'));

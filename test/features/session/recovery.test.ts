@@ -107,6 +107,24 @@ describe('after a restart', () => {
     expect(room.tv.callsTo('load')).toHaveLength(1);
   });
 
+  it('a film that is rejoined while it buffers goes on from its saved position', async () => {
+    const room = await midFilm();
+    room.tv.set({ state: 'loading', positionSec: null });
+    await room.restart();
+    room.session.stop();
+    room.session.play();
+    await pass(0.6);
+    expect(room.savedPosition()).toBe(200);
+  });
+
+  it('a film that the viewer had let go is not taken up again', async () => {
+    const room = await midFilm();
+    room.session.disconnect();
+    await pass(1);
+    await room.restart();
+    expect(room.now().state).toBe('idle');
+  });
+
   it('Previous returns to the item that was cut off', async () => {
     const room = await midFilm();
     room.tv.set({ state: 'stopped', stopReason: 'stopped' });
