@@ -15,15 +15,18 @@ export function followTv(
   const device = core.device();
   if (!device || turn.aborted) return;
   let pushes = 0;
-  let silence: { since: number; misses: number } | null = null;
+  let silence: { ms: number; misses: number } | null = null;
 
-  function missed(error: unknown) {
-    silence = { since: silence?.since ?? Date.now(), misses: (silence?.misses ?? 0) + 1 };
-    const silentMs = Date.now() - silence.since;
+  const intervalMs = () => (core.now().playback === 'paused' ? timings.pausedPollMs : timings.pollMs);
+
+  function missed(error: unknown, askedAt: number) {
+    // Added up poll by poll, so that time for which the phone slept does not count.
+    const waitedMs = Math.max(intervalMs(), Math.min(Date.now() - askedAt, timings.commandMs));
+    silence = { ms: (silence?.ms ?? 0) + waitedMs, misses: (silence?.misses ?? 0) + 1 };
     const timedOutAgain = silence.misses > 1 && castErrorCode(error) === 'timeout';
     if (silence.misses < MISSES_UNTIL_LOST && !timedOutAgain) return { giveUp: false };
     core.dispatch({ type: 'failed', failure: { step: 'follow', code: castErrorCode(error) } });
-    return { giveUp: silentMs >= timings.deviceExpiryMs };
+    return { giveUp: silence.ms >= timings.deviceExpiryMs };
   }
 
   async function poll() {
@@ -33,10 +36,9 @@ export function followTv(
       silence = null;
       if (!turn.aborted && pushes === pushesBefore) onStatus(status, askedAt);
     } catch (error) {
-      if (turn.aborted || missed(error).giveUp) return;
+      if (turn.aborted || missed(error, askedAt).giveUp) return;
     }
-    const intervalMs = core.now().playback === 'paused' ? timings.pausedPollMs : timings.pollMs;
-    later(turn, Math.max(0, askedAt + intervalMs - Date.now()), () => void poll());
+    later(turn, Math.max(0, askedAt + intervalMs() - Date.now()), () => void poll());
   }
 
   const stopListening = core.drivers[device.protocol].on('stateChanged', (status) => {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { aFilm, inLivingRoom, pass } from './livingRoom';
 
 async function midFilm() {
@@ -57,6 +57,17 @@ describe('a TV that goes quiet', () => {
     session.retry();
     await pass(0.6);
     expect(now()).toMatchObject({ state: 'playing', positionSec: 200 });
+  });
+
+  it('is still waited for when the phone has slept in between', async () => {
+    const { tv, now } = await midFilm();
+    tv.script.fails.all = 'unreachable';
+    await pass(1);
+    vi.setSystemTime(Date.now() + 120_000);
+    await pass(4);
+    tv.script.fails = {};
+    await pass(2);
+    expect(now().state).toBe('playing');
   });
 
   it('is rejoined by itself when Wi-Fi returns, on another address too', async () => {
