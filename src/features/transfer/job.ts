@@ -1,5 +1,5 @@
 import type { UploadFailure } from '../../shared/uploads';
-import type { FileKind } from '../files/records';
+import type { FileKind, FolderId } from '../files/records';
 
 /** Sooner than this, the rate says more about buffers than about the Wi-Fi. */
 const RATE_SETTLES_MS = 1_000;
@@ -15,6 +15,8 @@ export interface TransferJob {
   state: 'receiving' | 'done' | 'failed';
   secondsLeft: number | null;
   failure: UploadFailure | StopCause | 'noSpace' | null;
+  /** Where it was saved. */
+  folderId: FolderId;
 }
 
 export const isReceiving = ({ state }: TransferJob) => state === 'receiving';

@@ -13,8 +13,8 @@ export interface UploadsNeeds {
 
 function newJob(id: string, { name, mime, sizeBytes }: UploadOffer): TransferJob {
   const fileName = repairName(name);
-  const progress = { bytesTotal: sizeBytes, bytesDone: 0, secondsLeft: null };
-  return { id, fileName, kind: typeOf(fileName, mime).kind, ...progress, state: 'receiving', failure: null };
+  const progress = { bytesTotal: sizeBytes, bytesDone: 0, secondsLeft: null, failure: null, folderId: null };
+  return { id, fileName, kind: typeOf(fileName, mime).kind, ...progress, state: 'receiving' };
 }
 
 /** Saves what the transfer server receives into Imported, and keeps a job for each upload, the newest first. */
@@ -54,7 +54,7 @@ export function createUploads({ documents, newId }: UploadsNeeds, stopCause: () 
       const { name, mime, sizeBytes } = upload.offer;
       const file = await upload.pending.commit({ name, mimeType: mime, source: 'wifi' });
       running.delete(id);
-      update(id, { state: 'done', fileName: file.name, bytesDone: sizeBytes });
+      update(id, { state: 'done', fileName: file.name, folderId: file.folderId, bytesDone: sizeBytes });
       return { name: file.name };
     },
 

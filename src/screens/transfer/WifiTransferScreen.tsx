@@ -1,14 +1,14 @@
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../components/dialogs/context';
 import { Button, GroupHeading, StatusPanel } from '../../components/kit';
 import { StackPage } from '../../components/Page';
 import { PermissionPanel } from '../../components/PermissionPanel';
 import { usePermission } from '../../features/permissions/usePermission';
 import { useTransfer, useTransferJobs, useTransferStatus } from '../../features/transfer/context';
-import { isReceiving } from '../../features/transfer/job';
+import { isReceiving, type TransferJob } from '../../features/transfer/job';
 import { isOn } from '../../features/transfer/transfer';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
@@ -56,7 +56,7 @@ export function WifiTransferScreen() {
         ListHeaderComponent={
           <>
             <ServerControls />
-            {jobs.length > 0 && <GroupHeading title={t('transfer.uploads')} />}
+            {jobs.length > 0 && <UploadsHeading jobs={jobs} />}
           </>
         }
         ListEmptyComponent={NoUploads}
@@ -80,10 +80,27 @@ function useAskBeforeLeaving(count: number) {
   );
 }
 
+function UploadsHeading({ jobs }: { jobs: TransferJob[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const folderId = jobs.find((job) => job.folderId)?.folderId ?? null;
+  const showFiles = () => navigation.navigate('Home', { screen: 'Files', params: { folderId } }, { pop: true });
+  return (
+    <View style={styles.heading}>
+      <GroupHeading title={t('transfer.uploads')} />
+      {folderId && <Button tone="link" label={t('transfer.showFiles')} onPress={showFiles} style={styles.link} />}
+    </View>
+  );
+}
+
 function NoUploads() {
   const { t } = useTranslation();
   const texts = t(isOn(useTransferStatus()) ? 'transfer.waiting' : 'transfer.idle', { returnObjects: true });
   return <StatusPanel icon="laptop-outline" {...texts} />;
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1, paddingBottom: space.xl } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: space.xl },
+  heading: { flexDirection: 'row', justifyContent: 'space-between' },
+  link: { paddingBottom: 0 },
+});
