@@ -47,7 +47,7 @@ export function startLoading(parts: LoadingParts, item: Item, playback: Playback
   async function load(signal: AbortSignal) {
     const previousUrl = await handOver(renderer, item, signal);
     isHandedOver = true;
-    startUp = { ...startUp, ...justLoaded, previousUrl };
+    startUp = { ...startUp, ...justLoaded, previousUrl, loadedAt: Date.now() };
     await play(signal);
   }
 

@@ -29,7 +29,7 @@ export interface Reading {
   url: string | null;
   positionSec: number | null;
   durationSec: number | null;
-  /** When the position was read, in ms. */
+  /** When the position was read, in ms. For a stop, when that was: the film may have run out in between. */
   at: number;
 }
 
@@ -95,7 +95,8 @@ export function createRenderer(http: Http, timings: Timings, device: () => Found
       const at = Date.now();
       // TrackURI is too often garbled to prove a change, but a match saves a request.
       const url = TrackURI && expectedUrl && isSameLink(TrackURI, expectedUrl) ? expectedUrl : await readUrl(signal);
-      return { ...times, at, url, ...(await readState(signal)) };
+      const { state, hasError } = await readState(signal);
+      return { ...times, url, state, hasError, at: state === 'stopped' ? Date.now() : at };
     },
 
     async readControls(signal: AbortSignal) {

@@ -22,6 +22,8 @@ export interface StartUp {
   previousUrl: string | null;
   /** A seek that freezes the picture for this long is given up. */
   stallMs: number;
+  /** Nothing of the item can have played before this. */
+  loadedAt: number;
   plays: { taken: number; offered: number; at: number };
   seeks: { sent: number; missed: number; first: Jump; at: number } | null;
   /** When the TV first said that it plays. */
@@ -33,6 +35,7 @@ export interface StartUp {
 }
 
 export const justLoaded = {
+  loadedAt: 0,
   plays: { taken: 0, offered: 0, at: 0 },
   seeks: null,
   activeAt: null,
@@ -63,11 +66,18 @@ function beforePlaying(startUp: StartUp, reading: Reading): Step {
   return plays.taken < MAX_PLAYS && waitedMs >= LONGEST_GRACE_MS ? { do: 'play' } : WAIT;
 }
 
-function stoppedEarly({ playback, seeks, activeAt, last }: StartUp, reading: Reading): Step {
-  const durationSec = playback.kind === 'timed' ? (last?.durationSec ?? null) : null;
-  const playedSec = Math.max((reading.at - (activeAt ?? reading.at)) / 1000, reading.positionSec ?? 0);
-  // A short clip can be over before a clock that counts whole seconds has moved.
-  if (!reading.hasError && isAtEnd(playedSec, durationSec)) {
+/** A position that there was no time to reach is left over from the item before. */
+function playedSec({ loadedAt, activeAt, last }: StartUp, { positionSec, at }: Reading): number {
+  const secondsSince = (moment?: number | null) => (at - (moment ?? at)) / 1000;
+  const carriedOnSec = (last?.positionSec ?? 0) + secondsSince(last?.at);
+  return Math.min(Math.max(secondsSince(activeAt), carriedOnSec, positionSec ?? 0), secondsSince(loadedAt));
+}
+
+function stoppedEarly(startUp: StartUp, reading: Reading): Step {
+  const { playback, seeks, last } = startUp;
+  const durationSec = playback.kind === 'timed' ? (last?.durationSec ?? reading.durationSec) : null;
+  // A short clip can be over before a clock that counts whole seconds has moved, or between two slow readings.
+  if (!reading.hasError && isAtEnd(playedSec(startUp, reading), durationSec)) {
     return report(ended(withStatus(playback, { durationSec }), 'finished'));
   }
   // A seek stops some renderers when the site serves no byte ranges.

@@ -85,6 +85,24 @@ describe('resuming on a DLNA TV that', () =>
 
 describe('playing on a DLNA TV that', () =>
   testEachHome('dlna', [
+    [
+      'is slow to hear the question that follows the end of the film',
+      { zeroesWhenStopped: true },
+      async ({ addPhone, tv, shows }) => {
+        let holdUp = async () => {};
+        const { cast, reads, driver } = addPhone({
+          fetch: async (url, init) => {
+            if (init.body?.includes('GetTransportInfo')) await holdUp();
+            return fetch(url, init);
+          },
+        });
+        await cast();
+        tv.player.seek(597);
+        await reads({ positionSec: between(597, 600) });
+        holdUp = () => shows({ state: expect.not.stringMatching('playing') });
+        expect(await driver.getPosition()).toMatchObject({ stopReason: 'finished' });
+      },
+    ],
     ['reads zero just after a seek', { afterSeek: 'zero' }, neverJumpsBack],
     ['reads the old position just after a seek', { afterSeek: 'old' }, neverJumpsBack],
     ['keeps its position at the end', {}, tellsEndFromStop],

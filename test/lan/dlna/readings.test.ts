@@ -50,6 +50,9 @@ describe('starting', () =>
   test.each([
     ['over, while the old position lingers', 0, 'wait', [[0, 'playing', 0], [0.1, 'playing', 300], [0.2, 'playing', 0]]],
     ['a clip that is over before its clock moves', 0, 'finished', [[0, 'playing', 0, { durationSec: 1 }], [1, 'stopped', 0]]],
+    ['a clip that is first seen near its end', 0, 'finished', [[5, 'playing', 5, { durationSec: 6 }], [6, 'stopped', 0]]],
+    ['a clip that passes between two readings', 0, 'finished', [[0, 'playing', 0, { durationSec: null }], [6, 'stopped', 0, { durationSec: 6 }]]],
+    ['a dead link, with the end of the clip before', 0, 'failed', [[0, 'playing', 6, { durationSec: 6 }], [0.3, 'stopped', 6]]],
     ['with the duration of the clip before', 300, 'wait', [[0, 'playing', 0, { durationSec: 4 }]]],
     ['with a seek that freezes the picture', 300, 'reload', [[0, 'playing', 0], [1, 'playing', 300], [17, 'playing', 300]]],
     ['with a seek that buffers for long', 300, 'playing', [[0, 'playing', 0], [1, 'busy', 300], [20, 'playing', 300], [21, 'playing', 301]]],
