@@ -18,7 +18,7 @@ export const transfer = {
     cancelled: 'Cancelled on the computer',
     interrupted: 'The connection broke. Send it again.',
     stopped: 'Wi-Fi Transfer was switched off',
-    locked: 'The phone was locked or left Sofabeam',
+    locked: 'The phone was locked, or you left the app',
     wifiLost: 'The Wi-Fi dropped. Send it again.',
     noSpace: 'Not enough space on this phone',
     notSaved: "Couldn't be saved. This phone may be out of space.",
@@ -29,8 +29,7 @@ export const transfer = {
   },
   idle: {
     title: 'Send files from a computer',
-    message:
-      "Videos, music and photos come over your Wi-Fi from any web browser. There's no cable and nothing to install.",
+    message: "Bring in videos, music and photos from any web browser. There's no cable and nothing to install.",
   },
   noWifi: {
     title: 'No Wi-Fi',
@@ -39,7 +38,7 @@ export const transfer = {
   restarted: { title: 'Your Wi-Fi changed', message: 'Use the address and the new code below.' },
   stoppedByLock: {
     title: 'Wi-Fi Transfer stopped',
-    message: 'It stops when you lock the phone or leave Sofabeam. Switch it on to go on.',
+    message: 'It stops when you lock the phone or leave Sofabeam. Switch it on for a new code.',
   },
   lockedOut: {
     title: 'Too many wrong codes',

@@ -95,7 +95,9 @@ function UploadsHeading({ jobs }: { jobs: TransferJob[] }) {
 
 function NoUploads() {
   const { t } = useTranslation();
-  const texts = t(isOn(useTransferStatus()) ? 'transfer.waiting' : 'transfer.idle', { returnObjects: true });
+  const status = useTransferStatus();
+  if (status.phase === 'lockedOut') return null;
+  const texts = t(isOn(status) ? 'transfer.waiting' : 'transfer.idle', { returnObjects: true });
   return <StatusPanel icon="laptop-outline" {...texts} />;
 }
 
