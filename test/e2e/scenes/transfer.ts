@@ -10,9 +10,10 @@ async function showUploads(world) {
   await world.page.getByRole('progressbar', { name: 'Receiving Holiday.mp4' }).waitFor();
 }
 
-export const scenes = [
+export const scenes = [{ name: 'uploads', arrange: showUploads }];
+
+export const variants = [
   { name: 'waiting', arrange: openTransferAndConnect },
-  { name: 'uploads', arrange: showUploads },
   {
     name: 'stopped by a lock',
     async arrange(world) {
