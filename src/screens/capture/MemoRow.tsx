@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GroupItem, IconButton, IconWell, ProgressBar, Row, SwipeToDelete, Text } from '../../components/kit';
 import type { Memo } from '../../features/capture/memos';
 import { usePhoneSound } from '../../features/music/context';
@@ -63,7 +63,11 @@ export function MemoRow({ memo, ...place }: { memo: Memo; isFirst: boolean; isLa
 function Progress({ durationSec }: { durationSec: number }) {
   const { t } = useTranslation();
   const positionSec = usePhoneSound((sound) => sound.positionSec);
-  return <ProgressBar label={t('capture.memos.played')} value={positionSec / durationSec} />;
+  return (
+    <View style={styles.progress}>
+      <ProgressBar label={t('capture.memos.played')} value={positionSec / durationSec} />
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ more: { marginRight: -space.md } });
+const styles = StyleSheet.create({ more: { marginRight: -space.md }, progress: { paddingTop: space.xs } });

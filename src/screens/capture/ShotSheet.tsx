@@ -26,7 +26,7 @@ export function ShotSheet({ shutter }: { shutter: Shutter }) {
 
   return (
     <Sheet isOpen={isOffered} title={t(`capture.saved.${shot.kind === 'photo' ? 'photo' : 'video'}`)} onClose={close}>
-      {!isShort && <FileThumbnail file={shot} aspectRatio={16 / 10} />}
+      {!isShort && <FileThumbnail file={shot} aspectRatio={16 / 10} fit="contain" />}
       <View style={layout.row}>
         {isShort && <FileThumbnail file={shot} width={56} aspectRatio={1} />}
         <View style={layout.fill}>
