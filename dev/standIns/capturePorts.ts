@@ -5,5 +5,5 @@ import { createViewfinder } from './Viewfinder';
 export const createCapturePorts = (connection: Connection): CapturePorts => ({
   Viewfinder: createViewfinder(connection),
   recorder: { start: connection.host.capture.record },
-  captureFolders: [connection.host.capture.folder],
+  findLeftovers: connection.host.capture.findLeftovers,
 });

@@ -1,9 +1,10 @@
 import type { CapturePorts } from '../ports/capturePorts';
-import { PhoneViewfinder, SHOTS_FOLDER } from './capture/PhoneViewfinder';
-import { recorder, RECORDINGS_FOLDER } from './capture/recorder';
+import { findLeftovers } from './capture/leftovers';
+import { PhoneViewfinder } from './capture/PhoneViewfinder';
+import { recorder } from './capture/recorder';
 
 export const createCapturePorts = (): CapturePorts => ({
   Viewfinder: PhoneViewfinder,
   recorder,
-  captureFolders: [SHOTS_FOLDER, RECORDINGS_FOLDER],
+  findLeftovers,
 });

@@ -4,6 +4,6 @@ import type { Recorder } from './recorder';
 export interface CapturePorts {
   Viewfinder: Viewfinder;
   recorder: Recorder;
-  /** Where the two leave their files, relative to the document directory. Each ends in a slash. */
-  captureFolders: string[];
+  /** The files that the two left behind in earlier runs, relative to the document directory. */
+  findLeftovers(): Promise<string[]>;
 }

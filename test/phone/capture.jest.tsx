@@ -7,8 +7,13 @@ import { microphone } from './support/capture';
 import { expoModules } from './support/nativeModules';
 import { isAndroid, settle } from './support/phone';
 
-const { Viewfinder, recorder, captureFolders } = createCapturePorts();
-const isSwept = (path) => captureFolders.some((folder) => path.startsWith(folder));
+const { Viewfinder, recorder, findLeftovers } = createCapturePorts();
+
+function writeTo(...place) {
+  const file = new File(...place);
+  file.create({ intermediates: true });
+  return file.uri;
+}
 
 describe('the recorder', () => {
   const listener = { onProgress: jest.fn(), onInterrupted: jest.fn() };
@@ -22,7 +27,8 @@ describe('the recorder', () => {
     const format = isAndroid ? { outputFormat: 'aac_adts', audioEncoder: 'aac' } : { outputFormat: 'aac ' };
     const options = { extension: '.aac', directory: 'document', isMeteringEnabled: true, ...format };
     expect(microphone.recorder).toMatchObject({ madeWith: options, preparedWith: options, isRecording: true });
-    expect(isSwept(path)).toBe(true);
+    writeTo(Paths.document, path);
+    expect(await findLeftovers()).toContain(path);
 
     microphone.recorder.status = { durationMillis: 1_500, metering: -20 };
     await settle(100);
@@ -70,11 +76,12 @@ describe('the camera', () => {
     return ref.current;
   }
 
-  function cached(name) {
-    const file = new File(Paths.cache, name);
-    file.write('picture');
-    return file.uri;
-  }
+  const cached = (name) => writeTo(Paths.cache, 'Camera', name);
+
+  test('rescues a clip that a kill left in the cache', async () => {
+    cached('left.mov');
+    expect(await findLeftovers()).toContain('Shots/left.mov');
+  });
 
   test('moves a photo out of the cache', async () => {
     const uri = cached('one.jpg');
@@ -88,7 +95,7 @@ describe('the camera', () => {
       enableTorch: false,
     });
     expect(size).toEqual({ width: 3, height: 4 });
-    expect([isSwept(path), new File(Paths.document, path).exists, new File(uri).exists]).toEqual([true, true, false]);
+    expect([new File(Paths.document, path).exists, new File(uri).exists]).toEqual([true, false]);
   });
 
   test('films H.264, and stops again when the first stop came too early', async () => {

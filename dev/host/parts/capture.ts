@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { readdir, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { createStore } from 'zustand/vanilla';
 import type { Shot } from '../../../src/ports/camera';
@@ -13,7 +13,7 @@ import type { HostContext, HostPart } from '../part';
 
 const folder = 'Captures/';
 
-export function capturePart({ dataFolder }: Pick<HostContext, 'dataFolder'>) {
+export function capturePart({ dataFolder }: HostContext) {
   const { documentsUri } = createNodeFileStore(dataFolder);
   const call = createStore(() => false);
   const setCall = (isInCall: boolean) => call.setState(isInCall);
@@ -31,6 +31,8 @@ export function capturePart({ dataFolder }: Pick<HostContext, 'dataFolder'>) {
   }
 
   const devices = {
+    findLeftovers: (): Promise<string[]> => readdir(new URL(documentsUri + folder)).catch(() => []),
+
     async takePhoto(aim: Aim): Promise<Shot> {
       const { data, info } = await photograph(aim);
       const { path, file } = newFile('.jpg');
@@ -70,7 +72,7 @@ export function capturePart({ dataFolder }: Pick<HostContext, 'dataFolder'>) {
     forStage: (signal) => ({ setCall, watchCall: shareStore(call, signal) }),
     forApp(signal) {
       signal.addEventListener('abort', () => microphone?.stop());
-      return { ...devices, folder };
+      return devices;
     },
   } satisfies HostPart;
 }

@@ -10,7 +10,7 @@ import { draftSchema, type Draft } from './draft';
 import { keepDraft, type KeepingNeeds } from './keeping';
 import type { Memos } from './memos';
 
-export interface DraftsNeeds extends KeepingNeeds, Pick<Platform, 'captureFolders' | 'fileStore' | 'repository'> {
+export interface DraftsNeeds extends KeepingNeeds, Pick<Platform, 'findLeftovers' | 'fileStore' | 'repository'> {
   memos: Memos;
   newId(): string;
 }
@@ -27,7 +27,7 @@ export type Drafts = Awaited<ReturnType<typeof openDrafts>>;
 
 /** Sees each photo, clip and memo into My Documents exactly once, across failures and crashes. */
 export async function openDrafts(needs: DraftsNeeds) {
-  const { captureFolders, documents, fileStore, memos, newId } = needs;
+  const { documents, fileStore, memos, newId } = needs;
   const noted = await openCollection(needs.repository, 'drafts', draftSchema);
   const unsaved = createStore<readonly Unsaved[]>(() => []);
   const inTurn = pLimit(1);
@@ -63,19 +63,15 @@ export async function openDrafts(needs: DraftsNeeds) {
       }
     });
 
-  async function unnotedIn(folder: string): Promise<Draft[]> {
-    await fileStore.makeFolder(uriOf(folder));
-    const paths = (await fileStore.list(uriOf(folder))).map((name) => folder + name);
-    return paths.flatMap((path) => {
-      const { kind } = typeOf(path);
-      if (kind === 'other' || noted.all().some((draft) => draft.path === path)) return [];
-      return { id: newId(), kind: kind === 'audio' ? 'memo' : kind, path, createdAt: new Date().toISOString() };
-    });
+  function draftUnlessNoted(path: string): Draft[] {
+    const { kind } = typeOf(path);
+    if (kind === 'other' || noted.all().some((draft) => draft.path === path)) return [];
+    return [{ id: newId(), kind: kind === 'audio' ? 'memo' : kind, path, createdAt: new Date().toISOString() }];
   }
 
-  // Listed before anything new can be recorded there.
-  const unnoted = await Promise.all(captureFolders.map((folder) => unnotedIn(folder).catch(() => [])));
-  const leftOver = [...noted.all(), ...unnoted.flat()];
+  // Listed before a new recording can be taken for one of them.
+  const found = await needs.findLeftovers().catch(() => []);
+  const leftOver = [...noted.all(), ...found.flatMap(draftUnlessNoted)];
 
   return {
     unsaved,

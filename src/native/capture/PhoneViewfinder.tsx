@@ -1,21 +1,10 @@
 import { CameraView } from 'expo-camera';
-import { Directory, File, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Camera, ViewfinderProps } from '../../ports/camera';
+import { moveOutOfCache } from './leftovers';
 
-export const SHOTS_FOLDER = 'Shots/';
 const STOP_AGAIN_MS = 250;
-
-/** The camera writes to the cache, which the system empties when space runs short. */
-async function moveOutOfCache(uri: string | undefined): Promise<string> {
-  if (!uri) throw new Error('The camera is closed');
-  const folder = new Directory(Paths.document, SHOTS_FOLDER);
-  const file = new File(uri);
-  folder.create({ idempotent: true });
-  await file.move(folder);
-  return SHOTS_FOLDER + file.name;
-}
 
 function cameraOf(view: () => CameraView | null): Camera {
   return {

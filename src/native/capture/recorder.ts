@@ -3,9 +3,6 @@ import type { AudioRecorder, RecordingOptions } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { Recorder, Recording, RecordingListener } from '../../ports/recorder';
 
-/** expo-audio chooses it. */
-export const RECORDINGS_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio/' : 'Audio/';
-
 const POLL_MS = 100;
 
 const options: RecordingOptions = {

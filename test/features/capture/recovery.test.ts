@@ -55,22 +55,29 @@ test('a recording in another container is kept whole, at the length that the rec
   expect(phone.bytesOf(app.files()[0])).toEqual(bytes);
 });
 
-test.each([1, 2, 3, 4, 5])('a crash at write %i of a save leaves exactly one memo', async (fatalWrite) => {
-  const phone = createStudio();
-  const before = await phone.launch();
-  const take = await before.beginMemo();
-  before.speak(3);
+test('a crash at any write of a save leaves exactly one memo', async () => {
+  let [fatalWrite, hasCrashed] = [0, true];
+  while (hasCrashed) {
+    const phone = createStudio();
+    const before = await phone.launch();
+    const take = await before.beginMemo();
+    before.speak(3);
 
-  const { write } = phone.repository;
-  await new Promise((crash) => {
-    let writes = 0;
-    phone.repository.write = (...change) => (++writes === fatalWrite ? new Promise(crash) : write(...change));
-    take.finish();
-  });
+    const { write } = phone.repository;
+    let writesLeft = ++fatalWrite;
+    hasCrashed = await new Promise((resolve) => {
+      phone.repository.write = (...change) =>
+        --writesLeft === 0 ? new Promise(() => resolve(true)) : write(...change);
+      take.finish();
+      take.over.then(() => resolve(false));
+    });
+    phone.repository.write = write;
 
-  const app = await phone.launch();
-  expect(app.memoList()).toMatchObject([{ title: take.title, durationSec: expect.closeTo(3, 1) }]);
-  expect([phone.leftovers(), await phone.repository.readAll('drafts')]).toEqual([[], []]);
+    const app = await phone.launch();
+    expect(app.memoList()).toMatchObject([{ title: take.title, durationSec: expect.closeTo(3, 1) }]);
+    expect([phone.leftovers(), await phone.repository.readAll('drafts')]).toEqual([[], []]);
+  }
+  expect(fatalWrite).toBeGreaterThan(3);
 });
 
 test('files that never got a note are saved too', async () => {

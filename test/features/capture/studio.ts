@@ -65,7 +65,7 @@ export function createStudio() {
       documents,
       notices,
       fileAccess,
-      captureFolders: ['Captures/'],
+      findLeftovers: async () => phone.leftovers().map((name) => `Captures/${name}`),
     });
     await Promise.all([capture.recovery, documents.load()]);
 
