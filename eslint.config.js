@@ -52,7 +52,14 @@ const noPageCode = {
   message: 'Take only the bundled string or its messages.',
 };
 const noFramework = { regex: '^(react|expo|@react-|@expo/)', message: 'lan/ is plain TypeScript over ports.' };
-const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const noWholeLibrary = {
+  regex: '^(date-fns|es-toolkit(/\\w+)?)$',
+  allowTypeImports: true,
+  message: 'Metro would ship all of it. Import the one function, as from es-toolkit/array/chunk.',
+};
+const forbidImports = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns: [noWholeLibrary, ...patterns] }],
+});
 const missingOnHermes = 'Hermes does not have it.';
 
 module.exports = defineConfig([

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { MediaContext } from '../features/media/context';
 import type { LocalMedia } from '../features/media/localMedia';

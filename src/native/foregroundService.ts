@@ -1,4 +1,6 @@
-import { isEqual, noop, once } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { PermissionsAndroid, Platform } from 'react-native';

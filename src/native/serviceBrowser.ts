@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import Zeroconf from 'react-native-zeroconf';
 import type { ServiceBrowser } from '../ports/serviceBrowser';
 

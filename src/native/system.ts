@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, AppState, Linking, Platform } from 'react-native';
 import type { System, SystemEvents } from '../ports/system';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import pTimeout from 'p-timeout';
 import dgram from 'react-native-udp';
 import type { Endpoint, UdpSocket } from '../ports/sockets';

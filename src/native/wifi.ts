@@ -1,5 +1,5 @@
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { getIpAddressAsync } from 'expo-network';
 import type { Wifi } from '../ports/wifi';
 import { createEmitter } from '../shared/emitter';

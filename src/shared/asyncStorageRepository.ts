@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { attempt, partition } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod';
 import type { Repository } from '../ports/repository';
 import { inSlices } from './slices';

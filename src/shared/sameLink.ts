@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 
 /** Kodi cuts a URL at 1,024 characters. */
 const SHORTEST_CUT_LINK = 1000;

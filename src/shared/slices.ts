@@ -1,4 +1,5 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { delay } from 'es-toolkit/promise/delay';
 
 const SLICE_SIZE = 100;
 const LONGEST_TURN_MS = 8;

@@ -1,5 +1,5 @@
 import { config } from '@gluestack-ui/config';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { fonts, palettes } from './tokens';
 
 const { light, dark } = palettes;

@@ -1,5 +1,5 @@
 import type { Theme } from '@react-navigation/native';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { fonts, palettes } from './tokens';
 
 // Each weight is a family of its own: asking Android for a weight as well brings the system font back.

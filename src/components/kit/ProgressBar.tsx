@@ -1,5 +1,5 @@
 import { Progress, ProgressFilledTrack } from '@gluestack-ui/themed';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../theme/context';
 

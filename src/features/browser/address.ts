@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { toASCII, toUnicode } from 'punycode/punycode.js';
 
 export const LONGEST_ADDRESS = 8192;

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { z } from 'zod';
 import type { Repository } from '../../ports/repository';
 import { openCollection, type Collection } from '../storage/collection';

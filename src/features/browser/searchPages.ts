@@ -1,4 +1,5 @@
-import { attempt, deburr } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { deburr } from 'es-toolkit/string/deburr';
 import { siteName } from './address';
 
 type Page = { title: string } & ({ url: string } | { pageUrl: string });

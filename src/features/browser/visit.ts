@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { detectorScript } from '../../injected/bundled/detector';
 import type { Unsubscribe } from '../../ports/events';

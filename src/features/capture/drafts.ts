@@ -1,4 +1,5 @@
-import { compact, noop } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { noop } from 'es-toolkit/function/noop';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../../ports/platform';

@@ -1,4 +1,6 @@
-import { clamp, noop, once } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import { t } from 'i18next';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore } from 'zustand/vanilla';

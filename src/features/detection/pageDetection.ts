@@ -1,4 +1,5 @@
-import { clamp, isEqual } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DetectorMessage } from '../../injected/detector/messages';
 import type { Fetch } from '../../ports/fetch';

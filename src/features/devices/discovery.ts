@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CastProtocol } from '../../ports/castDriver';
 import type { Unsubscribe } from '../../ports/events';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { CastDrivers, FoundDevice, MirrorOnlyDevice } from '../../ports/castDriver';
 import { groupIntoTvs, type Tv } from './tvs';
 

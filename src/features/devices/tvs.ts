@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { FoundDevice } from '../../ports/castDriver';
 
 /** One physical TV, which is two devices when it speaks both protocols. */

@@ -1,4 +1,5 @@
-import { compact, noop } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { noop } from 'es-toolkit/function/noop';
 import type { Repository } from '../../ports/repository';
 import { openCollection } from '../storage/collection';
 import { derived } from '../storage/derived';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { FileError } from './fileError';
 import { nameKey, nameProblem, splitName, tidyName } from './names';
 import { isFile, parentOf, type Entry, type Folder, type FolderId } from './records';

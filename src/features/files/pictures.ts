@@ -1,4 +1,6 @@
-import { memoize, noop, once } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import pLimit from 'p-limit';
 import type { FilesPorts } from '../../ports/filesPorts';
 import type { Documents } from './documents';

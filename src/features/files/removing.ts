@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { inSlices } from '../../shared/slices';
 import { FileError } from './fileError';
 import { isFile, type MediaFile } from './records';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { t } from 'i18next';
 import { typeOf } from './kinds';
 import { nameKey, repairName } from './names';

@@ -1,4 +1,5 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { parentOf, isFile, type Entry, type Folder, type FolderId, type MediaFile } from './records';
 
 export interface Tree {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useArrivals, useDocuments } from './context';

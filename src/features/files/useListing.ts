@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useMemo, useState } from 'react';
 import { useRecords } from '../storage/hooks';
 import { useStoredSort, useTree } from './context';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { Emits } from '../../ports/events';
 import type { Repository } from '../../ports/repository';
 import { createEmitter } from '../../shared/emitter';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { LibraryItem, LibraryKind } from '../../ports/deviceLibrary';
 import type { MediaFile } from '../files/records';
 import { castableOfFile, castableOfLibraryItem, type LocalMedia } from './localMedia';

@@ -1,4 +1,4 @@
-import { shuffle } from 'es-toolkit';
+import { shuffle } from 'es-toolkit/array/shuffle';
 import type { Playlist } from '../session/lineup';
 import type { LocalMedia } from './localMedia';
 

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import type { Unsubscribe } from '../../ports/events';
 import type { Platform } from '../../ports/platform';
 import type { CastSession } from '../session/session';

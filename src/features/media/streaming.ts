@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import pLimit from 'p-limit';
 import type { Platform } from '../../ports/platform';
 import { CastError } from '../../shared/castError';

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { debounce, uniqBy } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useEffect } from 'react';
 import type { LibraryKind } from '../../ports/deviceLibrary';
 import { usePlatform } from '../platform/context';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 import type { MediaFile } from '../files/records';

@@ -1,5 +1,5 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { createStore } from 'zustand/vanilla';
 import type { LocalMedia } from '../media/localMedia';
 import type { LocalPlaylist } from '../media/playlist';

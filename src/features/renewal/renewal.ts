@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Emits, Unsubscribe } from '../../ports/events';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { t } from 'i18next';
 import { detailsOf } from '../queue/item';
 import type { SessionCore } from './core';

@@ -1,4 +1,5 @@
-import { clamp, pick } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { pick } from 'es-toolkit/object/pick';
 import type { CastDriver, TvStatus } from '../../ports/castDriver';
 import { castErrorCode } from '../../shared/castError';
 import { detailsOf } from '../queue/item';

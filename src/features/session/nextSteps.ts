@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { WebVideo } from '../detection/webVideo';
 import type { WebHistoryEntry } from '../history/entry';
 import { findEntryFor } from '../history/sameVideo';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { FoundDevice } from '../../ports/castDriver';
 import { groupIntoTvs, isSameTv, type Tv } from '../devices/tvs';
 import { connectTo, stopBeforeLeaving } from './connection';

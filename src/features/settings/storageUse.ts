@@ -1,4 +1,5 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { mediaFileSchema, type MediaFile } from '../files/records';
 
 /** What the files take up: in all, and for each kind that there is any of. */

@@ -1,4 +1,5 @@
-import { compact, Mutex } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import type { ZodType } from 'zod';
 import type { Unsubscribe } from '../../ports/events';
 import type { Repository } from '../../ports/repository';

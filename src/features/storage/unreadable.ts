@@ -1,4 +1,7 @@
-import { debounce, noop, once, uniq } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
+import { uniq } from 'es-toolkit/array/uniq';
 import { t } from 'i18next';
 import { z } from 'zod';
 import type { Repository } from '../../ports/repository';

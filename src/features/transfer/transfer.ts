@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../../ports/platform';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { UploadProblem } from '../../shared/uploads';
 import { find, texts } from './page';
 import { enter, Problem, reasonOf } from './phone';

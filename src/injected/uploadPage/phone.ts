@@ -1,4 +1,6 @@
-import { debounce, noop, once } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import type { UploadProblem } from '../../shared/uploads';
 
 const ANSWER_WITHIN_MS = 10_000;

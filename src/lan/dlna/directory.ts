@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
 import type { CastDriverEvents, FoundDevice, MirrorOnlyDevice } from '../../ports/castDriver';
 import type { Emitter } from '../../shared/emitter';
 import type { Timings } from '../../shared/timings';

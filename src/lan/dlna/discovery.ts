@@ -1,4 +1,7 @@
-import { delay, noop, pick, uniq } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
+import { pick } from 'es-toolkit/object/pick';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { CastDriverEvents, FoundDevice } from '../../ports/castDriver';
 import type { Endpoint, Sockets } from '../../ports/sockets';
 import { CastError } from '../../shared/castError';

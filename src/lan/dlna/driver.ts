@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { CastDriver, CastDriverEvents, FoundDevice, TvStatus } from '../../ports/castDriver';
 import type { Fetch } from '../../ports/fetch';
 import type { Endpoint, Sockets } from '../../ports/sockets';

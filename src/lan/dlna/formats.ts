@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 const MAX_FORMATS = 400;
 const MEDIA_TYPE = /^[\w.+-]{1,30}\/[\w.+*-]{1,80}$/;

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { castErrorCode } from '../../shared/castError';
 import { toLightMetadata, toMetadata, type Item } from './metadata';
 import type { Renderer } from './renderer';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import type { FoundDevice } from '../../ports/castDriver';
 import { CastError, castErrorCode } from '../../shared/castError';
 import { isSameLink } from '../../shared/sameLink';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** TVs land on a key frame, which can be this far from the target. */
 const KEY_FRAME_SEC = 30;

@@ -1,4 +1,5 @@
-import { clamp, noop } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { noop } from 'es-toolkit/function/noop';
 import pLimit from 'p-limit';
 import type { Timings } from '../../shared/timings';
 import { within } from './within';

@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
 import type { Endpoint, Sockets, UdpSocket } from '../../ports/sockets';
 import { CastError, castErrorCode } from '../../shared/castError';
 import { urlOnHost } from './description';

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import pLimit from 'p-limit';
 import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';

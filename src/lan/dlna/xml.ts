@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { CastError } from '../../shared/castError';

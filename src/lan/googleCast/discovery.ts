@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
 import type { CastDriverEvents, FoundDevice } from '../../ports/castDriver';
 import type { ServiceBrowser } from '../../ports/serviceBrowser';
 import { CastError } from '../../shared/castError';

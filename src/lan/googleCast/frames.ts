@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { PbfReader, PbfWriter } from 'pbf';
 import { CastError } from '../../shared/castError';
 

@@ -1,4 +1,5 @@
-import { delay, noop } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { noop } from 'es-toolkit/function/noop';
 import { CastError } from '../../shared/castError';
 import type { Timings } from '../../shared/timings';
 import { assertAccepted } from './messages';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { FoundDevice } from '../../ports/castDriver';
 import { CastError, castErrorCode } from '../../shared/castError';
 import { createEmitter } from '../../shared/emitter';

@@ -1,4 +1,5 @@
-import { clamp, isEqual } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { TvStatus } from '../../ports/castDriver';
 import type { CastErrorCode } from '../../shared/castError';
 import {

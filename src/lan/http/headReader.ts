@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { chunk as inGroupsOf } from 'es-toolkit';
+import { chunk as inGroupsOf } from 'es-toolkit/array/chunk';
 import { HTTPParser } from 'http-parser-js';
 import { MAX_HEAD_BYTES, type RequestHead } from './exchange';
 

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { TcpConnection } from '../../ports/sockets';
 
 const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import pLimit from 'p-limit';
 import type { StreamServer } from '../../ports/streamServer';
 import { CastError, castErrorCode } from '../../shared/castError';

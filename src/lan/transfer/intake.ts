@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import pLimit from 'p-limit';
 import type { UploadOffer } from '../../ports/transferServer';
 import { MAX_UPLOAD_BYTES } from '../../shared/uploads';

@@ -1,4 +1,6 @@
-import { escape, mapValues, omit } from 'es-toolkit';
+import { escape } from 'es-toolkit/string/escape';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 import { uploadPageScript } from '../../injected/bundled/uploadPage';
 import type { FileAccess } from '../../ports/fileAccess';
 import type { UploadPageLook } from '../../ports/transferServer';

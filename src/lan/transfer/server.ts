@@ -1,4 +1,5 @@
-import { difference, range } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
+import { range } from 'es-toolkit/math/range';
 import pLimit from 'p-limit';
 import type { TransferOptions, TransferServer, UploadCallbacks } from '../../ports/transferServer';
 import { CastError } from '../../shared/castError';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { FileAccess } from '../../ports/fileAccess';
 import type { UploadCallbacks } from '../../ports/transferServer';
 import type { UploadFailure } from '../../shared/uploads';

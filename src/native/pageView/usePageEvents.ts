@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRef } from 'react';
 import type { WebViewProps } from 'react-native-webview';
 import type { PageNavigation, PageViewProps } from '../../ports/pageView';

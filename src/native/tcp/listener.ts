@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import type { Endpoint, TcpConnection, TcpListener } from '../../ports/sockets';
 import { adoptConnection } from './connection';
 import type { EventRoutes } from './eventRoutes';

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { Group, IconWell, Row, type IconName } from '../../components/kit';
 import { readAddress, shortAddress } from '../../features/browser/address';

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';

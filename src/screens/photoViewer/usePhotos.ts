@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useMemo, useState } from 'react';
 import { useDocuments } from '../../features/files/context';
 import { castableOfFile } from '../../features/media/localMedia';

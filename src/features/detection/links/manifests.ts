@@ -1,4 +1,7 @@
-import { attempt, compact, sumBy, uniq } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { compact } from 'es-toolkit/array/compact';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { XMLParser } from 'fast-xml-parser';
 import { Parser, type Manifest } from 'm3u8-parser';
 import { limits } from '../../../injected/detector/messages';

@@ -1,4 +1,5 @@
-import { compact, maxBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { formatOfPath, HLS, isStreamFormat, MP4 } from '../../../shared/videoFormats';
 import type { LinkFacts } from '../links/manifests';
 import { isTraffic, type Candidate, type FactsOf, type Link } from './fold';

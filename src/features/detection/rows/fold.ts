@@ -1,4 +1,6 @@
-import { compact, partition, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { formatOfPath, isStreamFormat, numberless, withoutQuery } from '../../../shared/videoFormats';
 import type { LinkFacts } from '../links/manifests';
 import type { Clue, DescribedPlayer } from '../reading/clue';

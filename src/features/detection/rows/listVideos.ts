@@ -1,4 +1,6 @@
-import { compact, partition, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
 import { HLS, MP4 } from '../../../shared/videoFormats';
 import type { Findings, FoundVideo } from '../findings';
 import { mayRequest } from '../links/urls';

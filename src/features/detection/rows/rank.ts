@@ -1,4 +1,5 @@
-import { compact, orderBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { withoutQuery } from '../../../shared/videoFormats';
 import type { Clue, DescribedPlayer, Evidence, Role } from '../reading/clue';
 import type { Video } from './details';

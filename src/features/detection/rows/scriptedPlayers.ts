@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { isStreamFormat } from '../../../shared/videoFormats';
 import type { DescribedPlayer } from '../reading/clue';
 import type { Video } from './details';

@@ -1,4 +1,5 @@
-import { attempt, compact } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { compact } from 'es-toolkit/array/compact';
 import { formatOfPath, withoutQuery } from '../../../shared/videoFormats';
 import { hostOf } from '../links/urls';
 import type { Evidence, Setting } from '../reading/clue';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { Circle, Rect } from 'react-native-svg';
 import { usePaints } from '../../../theme/paints';
 import { At, Beacon, Glyph, Scribble, Stroke, Trail } from './marks';
