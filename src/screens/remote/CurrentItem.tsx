@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Artwork, Banner, Text } from '../../components/kit';
+import { Banner, Text } from '../../components/kit';
+import { ItemArtwork } from '../../components/media/ItemArtwork';
 import { detailsOf, type QueueItem } from '../../features/queue/item';
 import { useSession } from '../../features/session/context';
 import { layout, useBreakpoints } from '../../theme/layout';
@@ -12,7 +13,7 @@ export function CurrentItem({ item }: { item: QueueItem }) {
   const { state, slowStart } = useSession(({ state, slowStart }) => ({ state, slowStart }));
   const wasReplaced = useSession(({ cast }) => cast?.endedBy === 'replaced');
   const details = detailsOf(item);
-  const { title, kind, artworkUri } = details;
+  const { title, kind } = details;
   const asksToCheck = slowStart && state === 'loading';
   // The picture gives way, so that the controls stay in view.
   const isCompact = useBreakpoints().isShort || state === 'error' || asksToCheck || wasReplaced;
@@ -27,9 +28,9 @@ export function CurrentItem({ item }: { item: QueueItem }) {
       )}
       <View style={[isCompact && layout.row, styles.stacked]}>
         {isCompact ? (
-          <Artwork kind={kind} uri={artworkUri} width={104} />
+          <ItemArtwork item={item} width={104} />
         ) : (
-          <Artwork kind={kind} uri={artworkUri} fit={kind === 'video' ? 'cover' : 'contain'} style={styles.picture} />
+          <ItemArtwork item={item} fit={kind === 'video' ? 'cover' : 'contain'} style={styles.picture} />
         )}
         <View style={isCompact && layout.fill}>
           <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useDialogs } from '../../components/dialogs/context';
-import { Artwork, GroupItem, Icon, Row, Tappable } from '../../components/kit';
+import { GroupItem, Icon, Row, Tappable } from '../../components/kit';
+import { ItemArtwork } from '../../components/media/ItemArtwork';
 import { useNotices } from '../../features/notices/context';
 import { useQueue } from '../../features/queue/context';
 import { detailsOf, type QueueItem } from '../../features/queue/item';
@@ -30,7 +31,7 @@ export const QueueRow = memo(function QueueRow({ item, isFirst, isLast }: Props)
   const drag = useReorderableDrag();
   const { isNarrow } = useBreakpoints();
   const details = detailsOf(item);
-  const { title, kind, artworkUri, durationSec, isLive } = details;
+  const { title, durationSec, isLive } = details;
 
   const remove = () => queue.remove(({ id }) => id === item.id);
   const play = () => notices.watch(cast({ media: item }).then((started) => started && remove()));
@@ -63,9 +64,7 @@ export const QueueRow = memo(function QueueRow({ item, isFirst, isLast }: Props)
           sourceOf(details),
         )}
         subtitleLines={1}
-        leading={
-          <Artwork kind={kind} uri={artworkUri} {...(isNarrow ? { width: 40, aspectRatio: 1 } : { width: 68 })} />
-        }
+        leading={<ItemArtwork item={item} {...(isNarrow ? { width: 40, aspectRatio: 1 } : { width: 68 })} />}
         onPress={play}
         onLongPress={drag}
         onMore={openMenu}

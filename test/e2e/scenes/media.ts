@@ -20,18 +20,6 @@ export const scenes = [
     },
   },
   {
-    name: 'photos denied',
-    setup: { permissions: { photoLibrary: 'denied' } },
-    arrange: openList('Photos', (page) => button(page, 'Open Settings')),
-  },
-  {
-    name: 'no music',
-    async arrange(world) {
-      world.host.controls.media.emptyLibrary();
-      await openList('Music', (page) => heading(page, 'No music yet'))(world);
-    },
-  },
-  {
     name: 'music with a song playing',
     async arrange({ page }) {
       await openItem(page, 'Music', 'Slow Tide');
@@ -54,6 +42,21 @@ export const scenes = [
     async arrange({ page }) {
       await openItem(page, 'Videos', 'Apple harvest');
       await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+    },
+  },
+];
+
+export const variants = [
+  {
+    name: 'photos denied',
+    setup: { permissions: { photoLibrary: 'denied' } },
+    arrange: openList('Photos', (page) => button(page, 'Open Settings')),
+  },
+  {
+    name: 'no music',
+    async arrange(world) {
+      world.host.controls.media.emptyLibrary();
+      await openList('Music', (page) => heading(page, 'No music yet'))(world);
     },
   },
 ];
