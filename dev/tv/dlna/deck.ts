@@ -27,7 +27,7 @@ interface Track extends Item {
   /** The player's `loadCount` for this item, once it has been started. */
   loadCount?: number;
   media?: MediaInfo;
-  failedAt?: number;
+  failure?: { noticedAt?: number };
   wasStopped?: boolean;
   seeks: number;
   lastSeek?: { at: number; fromSec: number; toSec: number };
@@ -50,7 +50,9 @@ export function createDeck(player: Player, quirks: () => DlnaQuirks) {
     const { deadLinks, lockedUntilStopped } = quirks();
     if (!track?.loadCount || track.wasStopped) return false;
     if (track.media) return lockedUntilStopped && screen()?.state === 'stopped';
-    return deadLinks === 'playing' || (deadLinks === 'blink' && Date.now() < (track.failedAt ?? Infinity) + BLINK_MS);
+    if (deadLinks !== 'blink') return deadLinks === 'playing';
+    // The moment begins when a phone first asks, so a slow one cannot miss it.
+    return !track.failure || Date.now() < (track.failure.noticedAt ??= Date.now()) + BLINK_MS;
   }
 
   function state(): string {
@@ -85,11 +87,11 @@ export function createDeck(player: Player, quirks: () => DlnaQuirks) {
       await (quirks().loadsForever ? new Promise(noop) : sleep(quirks().loadDelayMs));
       if (started) started.media = media;
     }
-    Object.assign(started, { wasStopped: false, failedAt: undefined, loadCount: player.snapshot().loadCount + 1 });
+    Object.assign(started, { wasStopped: false, failure: undefined, loadCount: player.snapshot().loadCount + 1 });
     const { url, title, mime } = started;
     player
       .load(url, { title, mime, accept, requestHeaders: { 'getcontentFeatures.dlna.org': '1' } })
-      .catch(() => (started.failedAt = Date.now()));
+      .catch(() => (started.failure = {}));
   }
 
   function stop() {
