@@ -2,22 +2,26 @@ const { bundleInjected } = require('./scripts/bundleInjected');
 
 bundleInjected();
 
-/** Packages that ship ES modules, JSX or Flow, by the start of their name. */
-const untranspiled = [
-  '@?react-native',
-  '@?expo',
-  '@react-navigation',
-  'standard-navigation',
+/** Packages that need Expo's Babel preset, by the start of their name. */
+const forBabel = ['@?react-native', '@?expo'];
+/** These only ship ES modules, JSX or TypeScript, which esbuild compiles many times faster. */
+const forEsbuild = [
   '@gluestack',
   '@legendapp',
+  '@react-native-aria',
+  '@react-navigation',
   'mime/',
   'nanoevents',
   'p-limit',
   'p-timeout',
   'pbf',
   'pretty-bytes',
+  'react-native-reanimated',
+  'react-native-svg',
+  'standard-navigation',
   'yocto-queue',
 ];
+const alreadyCompiled = '/node_modules/(react-native/Libraries/Renderer/implementations|expo/virtual/streams)';
 
 const project = (platform) => ({
   displayName: platform,
@@ -25,7 +29,10 @@ const project = (platform) => ({
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.jest.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver',
-  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`],
+  transform: {
+    [`/node_modules/(${forEsbuild.join('|')}).*\\.[jt]sx?$`]: '<rootDir>/test/phone/support/esbuildTransformer.js',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${[...forBabel, ...forEsbuild].join('|')})`, alreadyCompiled],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
   clearMocks: true,
