@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import express from 'express';
@@ -31,7 +32,9 @@ export async function buildBundle() {
   bundleInjected();
   const stamp = hashSources();
   if (fs.existsSync(stampFile) && fs.readFileSync(stampFile, 'utf8') === stamp) return;
-  await promisify(execFile)(...expoCommand(['export', '--platform', 'web', '--output-dir', bundleFolder]));
+  // Metro would use only one of two cores.
+  const options = ['--platform', 'web', '--output-dir', bundleFolder, '--max-workers', String(availableParallelism())];
+  await promisify(execFile)(...expoCommand(['export', ...options]));
   fs.writeFileSync(stampFile, stamp);
 }
 
