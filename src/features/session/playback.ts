@@ -141,6 +141,8 @@ export function createPlayback(core: SessionCore, controls: Controls, savePositi
     // An idle TV is not polled. If it has been switched off since, it is now on another port.
     const findItFirst = () => start(item, { ...options, startSec, isSameCast: true, reconnect: true });
     await load(turn, item, startSec, isReady ? findItFirst : undefined);
+    // A file that would not open never reached the TV, which would play the item before it with no controls.
+    if (!turn.aborted && !core.now().cast?.url && isCasting(before) && !switches) await stopBeforeLeaving(core);
   }
 
   return {

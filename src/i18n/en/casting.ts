@@ -55,7 +55,7 @@ export const casting = {
     },
     fileUnavailable: {
       title: "Couldn't open this file",
-      advice: 'It may have been deleted, or not be downloaded to this phone yet.',
+      advice: 'It may be damaged, deleted or not yet downloaded to this phone.',
     },
   },
   cause: {

@@ -37,7 +37,7 @@ export const remote = {
     title: 'Queue',
     titleWithCount: 'Queue ({{count}})',
     emptyTitle: 'Nothing is queued',
-    emptyMessage: 'Choose “Add to queue” on a video to line it up.',
+    emptyMessage: 'Choose “Add to queue” on a video, song or photo to line it up.',
     clear: 'Clear',
     clearQueue: 'Clear queue',
     clearQuestion: 'Clear the queue?',

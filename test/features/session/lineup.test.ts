@@ -77,6 +77,14 @@ describe('what plays next', () => {
     expect(room.queue.store.getState()).toMatchObject({ played: [], current: null, waiting: [aFilm('three')] });
   });
 
+  it('is an error and a stopped TV when the next file will not open', async () => {
+    const room = await inLivingRoom({ shareFile: () => Promise.reject(new Error('No such file')) });
+    await room.cast(aFilm('one'));
+    await room.cast(aSong('two'));
+    expect(room.now().errorCode).toBe('fileUnavailable');
+    expect(room.tv.read().state).toBe('stopped');
+  });
+
   it('is never a deleted file', async () => {
     const room = await inLivingRoom();
     await room.cast(aSong('one'));
