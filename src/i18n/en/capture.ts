@@ -37,7 +37,6 @@ export const capture = {
     castNamed: 'Cast {{title}}',
     play: 'Play',
     pause: 'Pause',
-    played: 'Played',
     unplayable: "Couldn't be played. Tap to try again.",
     rename: 'Rename',
     renaming: { title: 'Rename memo', label: 'Name' },

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GroupItem, IconButton, IconWell, ProgressBar, Row, SwipeToDelete, Text } from '../../components/kit';
+import { StyleSheet } from 'react-native';
+import { GroupItem, IconButton, IconWell, ProgressLine, Row, SwipeToDelete, Text } from '../../components/kit';
 import type { Memo } from '../../features/capture/memos';
 import { usePhoneSound } from '../../features/music/context';
 import { formatClock, formatDay, joinDetails } from '../../i18n/format';
+import { useColors } from '../../theme/context';
 import { useBreakpoints } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { useMemoActions } from './useMemoActions';
@@ -61,13 +62,10 @@ export function MemoRow({ memo, ...place }: { memo: Memo; isFirst: boolean; isLa
 }
 
 function Progress({ durationSec }: { durationSec: number }) {
-  const { t } = useTranslation();
   const positionSec = usePhoneSound((sound) => sound.positionSec);
   return (
-    <View style={styles.progress}>
-      <ProgressBar label={t('capture.memos.played')} value={positionSec / durationSec} />
-    </View>
+    <ProgressLine value={positionSec / durationSec} style={[styles.progress, { backgroundColor: useColors().line }]} />
   );
 }
 
-const styles = StyleSheet.create({ more: { marginRight: -space.md }, progress: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ more: { marginRight: -space.md }, progress: { marginTop: space.xs } });
