@@ -1,5 +1,6 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { clamp } from 'es-toolkit/math/clamp';
+import { t } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import type { LocalMedia } from '../media/localMedia';
 import type { LocalPlaylist } from '../media/playlist';
@@ -91,7 +92,19 @@ export function createPhonePlayer({ locate, notices, claimAudio }: PhonePlayerNe
     attempt.playsAtOnce = true;
     if (playback !== 'paused') return;
     store.setState({ playback: 'playing' });
-    audio?.play();
+    void sound(attempt);
+  }
+
+  /** On iOS a video leaves the audio mode changed, and playing throws during a call. */
+  async function sound(mine: Attempt) {
+    try {
+      const player = await claimAudio();
+      if (attempt === mine && mine.playsAtOnce) player.play();
+    } catch {
+      if (attempt !== mine) return;
+      pause();
+      notices.show({ tone: 'problem', message: t('media.player.soundInUse') });
+    }
   }
 
   function pause() {
@@ -106,7 +119,8 @@ export function createPhonePlayer({ locate, notices, claimAudio }: PhonePlayerNe
     if (!audio || playback === 'loading' || playback === 'failed') return;
     const positionSec = clamp(targetSec, 0, durationSec || Infinity);
     store.setState({ positionSec });
-    notices.watch(audio.seekTo(positionSec));
+    // Without the two tolerances, iOS lands wherever is quickest.
+    notices.watch(audio.seekTo(positionSec, 0, 0));
   }
 
   function step(direction: 'previous' | 'next' | 'finished'): boolean {

@@ -46,6 +46,7 @@ export const media = {
     message: 'It may be damaged or no longer here. If only its format is the trouble, a TV may still play it.',
   },
   player: {
+    soundInUse: "Can't play while a call or another app is using the sound.",
     title: 'Now Playing',
     close: 'Close the player',
     open: 'Open the Music Player: {{title}}',

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createMusic } from '../../../src/features/music/music';
 import { aFilm, aSong, inLivingRoom, pass } from '../session/livingRoom';
 
@@ -37,7 +37,7 @@ async function listening(first = songs[0], list = songs) {
   const audio = createAudio();
   const locate = async (refId) =>
     refId === 'gone' ? Promise.reject(new Error('No such file')) : { playableUri: refId };
-  const music = createMusic({ ...room, locate, claimAudio: async () => audio });
+  const music = createMusic({ ...room, locate, claimAudio: async () => Object.assign(audio, { isClaimed: true }) });
   music.phone.start(first, list);
   await pass(0.1);
 
@@ -92,6 +92,33 @@ test('a pause while a song loads keeps it silent', async () => {
   phone.step('next');
   expect(await after(phone.pause)).toMatchObject({ track: songs[1], playback: 'paused' });
   expect(audio.status.playing).toBe(false);
+});
+
+test('takes the sound back before it resumes, since a video may have had it', async () => {
+  const { audio, phone, after } = await listening();
+  await after(phone.pause);
+  audio.isClaimed = false;
+  await after(phone.play);
+  expect(audio).toMatchObject({ isClaimed: true, status: { playing: true } });
+});
+
+test('a pause right after Play wins', async () => {
+  const { audio, phone, after } = await listening();
+  await after(phone.pause);
+  phone.play();
+  await after(phone.pause);
+  expect(audio.status.playing).toBe(false);
+});
+
+test('stays paused, and says why, when a call has the sound', async () => {
+  const { room, audio, phone, after } = await listening();
+  await after(phone.pause);
+  const show = vi.spyOn(room.notices, 'show');
+  audio.play = () => {
+    throw new Error('Session activation failed');
+  };
+  expect(await after(phone.play)).toMatchObject({ playback: 'paused' });
+  expect(show).toHaveBeenCalledWith({ tone: 'problem', message: expect.stringContaining('call') });
 });
 
 test.each(['broken', 'gone'])('a song that is %s fails, and Next gets past it', async (name) => {
