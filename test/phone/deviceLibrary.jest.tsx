@@ -33,10 +33,10 @@ test('a long library is read a page at a time, and again on coming back to the a
   await waitFor(() => expect(result.current.items).toHaveLength(2));
 });
 
-test('an item is read where it lies', async () => {
+test('a video is read where it lies, as it was last edited', async () => {
   jest.spyOn(File.prototype, 'open').mockReturnValue({ close() {} });
   expect(await createDeviceLibrary().locate(assetId)).toEqual({
-    uri: 'file:///DCIM/IMG_0007.MOV',
+    uri: isAndroid ? 'file:///DCIM/IMG_0007.MOV' : 'file:///Edits/Render.MOV',
     name: 'IMG_0007.MOV',
   });
   expect(await createDeviceLibrary().isInCloud(assetId)).toBe(false);
@@ -44,12 +44,24 @@ test('an item is read where it lies', async () => {
 });
 
 if (!isAndroid) {
-  test('an item whose path iOS refuses is copied out of Photos', async () => {
+  test('a slow-motion video is read as it was filmed', async () => {
+    jest.spyOn(File.prototype, 'open').mockReturnValue({ close() {} });
+    jest.replaceProperty(library, 'subtypes', ['highFrameRate']);
+    expect(await createDeviceLibrary().locate(assetId)).toMatchObject({ uri: 'file:///DCIM/IMG_0007.MOV' });
+  });
+
+  test('an item whose path iOS refuses is copied out of Photos once, and outlasts the next two', async () => {
     jest.spyOn(File.prototype, 'open').mockImplementation(() => {
       throw new Error('You don’t have permission to view it');
     });
-    const { uri } = await createDeviceLibrary().locate(assetId);
+    copyAsync.mockImplementation(async ({ to }) => new File(to).create());
+    const { locate } = createDeviceLibrary();
+    const [{ uri }] = await Promise.all([assetId, assetId, 'ph://2', 'ph://3'].map(locate));
     expect(uri).toMatch(/\/library\/\w+\.MOV$/);
-    expect(copyAsync).toHaveBeenCalledWith({ from: assetId, to: uri });
+    expect(copyAsync.mock.calls.map(([{ from }]) => from)).toEqual([assetId, 'ph://2', 'ph://3']);
+    expect(new File(uri).exists).toBe(true);
+
+    await locate('ph://4');
+    expect(new File(uri).exists).toBe(false);
   });
 }

@@ -12,13 +12,17 @@ export const routeParams = {
 };
 
 /** What the native library holds of every kind, and the queries that it has run. */
-export const library = { size: 1, queries: [] };
+export const library = { size: 1, subtypes: [], queries: [] };
 
 expoModules.ExpoVideo = {
   VideoPlayer: class extends globalThis.expo.SharedObject {
     pause() {}
     release() {}
   },
+};
+
+expoModules.ExpoMediaLibrary = {
+  getAssetInfoAsync: async (id) => (id.startsWith('ph:') ? null : { localUri: 'file:///Edits/Render.MOV#YnBsaXN0' }),
 };
 
 Object.assign(expoModules.ExpoMediaLibraryNext, {
@@ -48,6 +52,11 @@ Object.assign(expoModules.ExpoMediaLibraryNext, {
   Asset: class {
     getUri = async () => 'file:///DCIM/IMG_0007.MOV#YnBsaXN0';
     getFilename = async () => 'IMG_0007.MOV';
+    getMediaType = async () => 'video';
+    getModificationTime = async () => 1;
+    async getMediaSubtypes() {
+      return library.subtypes;
+    }
     async getIsInCloud() {
       return false;
     }
