@@ -16,6 +16,8 @@ export interface CaptureNeeds {
   notices: Notices;
   system: System;
   newId(): string;
+  /** Silences what the phone is playing. */
+  hush(): void;
 }
 
 export const ensureHeadroom = ({ documents }: CaptureNeeds) => documents.ensureRoom(HEADROOM_BYTES);

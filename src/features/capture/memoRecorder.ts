@@ -14,8 +14,6 @@ export const LEVELS_SHOWN = 36;
 
 export interface RecorderNeeds extends CaptureNeeds {
   recorder: Recorder;
-  /** Silences what the phone is playing. */
-  hush(): void;
 }
 
 interface TakeState {

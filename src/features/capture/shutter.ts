@@ -30,6 +30,7 @@ export function createShutter(needs: CaptureNeeds) {
   let isLeaving = false;
 
   async function film(camera: Camera): Promise<Shot & { durationSec: number }> {
+    needs.hush();
     const filmingSince = Date.now();
     let stoppedAt: number | undefined;
     filming.signal.addEventListener('abort', () => {

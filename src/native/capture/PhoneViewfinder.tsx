@@ -40,6 +40,7 @@ export function PhoneViewfinder({ ref, mode, facing, flash, hasSound, onReady, o
       enableTorch={mode === 'video' && flash === 'on'}
       mute={!hasSound}
       videoQuality="1080p"
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onFailed}
       style={StyleSheet.absoluteFill}

@@ -46,6 +46,7 @@ test.each([
   expect(app.files()).toMatchObject([{ name: 'Video 2027-01-07 20-14-05.mov', kind: 'video', durationSec: 7 }]);
   expect(shutter.store.getState()).toMatchObject({ phase: 'idle', isOffered });
   expect(app.wakeLocks).toBe(0);
+  expect(app.hush).toHaveBeenCalledOnce();
 });
 
 test('a clip that cannot be saved is not offered, and is saved at the next launch', async () => {
