@@ -1,11 +1,11 @@
 export const MAX_UPLOAD_BYTES = 4 * 1024 ** 3;
 
 /** Why an admitted upload was not saved. `interrupted` covers a broken, stalled or malformed one. */
-export type UploadFailure = 'cancelled' | 'interrupted' | 'stopped' | 'notSaved';
+export type UploadFailure = 'cancelled' | 'interrupted' | 'stopped' | 'noSpace' | 'notSaved';
 
 /** What the phone can answer instead of doing as the upload page asks. */
 export type TransferRefusal =
-  UploadFailure | 'tooLarge' | 'noSpace' | 'busy' | 'wrongCode' | 'lockedOut' | 'codeNeeded' | 'badRequest';
+  UploadFailure | 'tooLarge' | 'busy' | 'wrongCode' | 'lockedOut' | 'codeNeeded' | 'badRequest';
 
 /** The refusals, and what the page finds out by itself. */
 export type UploadProblem = TransferRefusal | 'unreachable' | 'shortCode' | 'unreadable';

@@ -14,7 +14,7 @@ export interface TransferJob {
   bytesDone: number;
   state: 'receiving' | 'done' | 'failed';
   secondsLeft: number | null;
-  failure: UploadFailure | StopCause | 'noSpace' | null;
+  failure: UploadFailure | StopCause | null;
   /** Where it was saved. */
   folderId: FolderId;
 }

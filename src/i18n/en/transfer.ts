@@ -21,7 +21,7 @@ export const transfer = {
     locked: 'The phone was locked, or you left the app',
     wifiLost: 'The Wi-Fi dropped. Send it again.',
     noSpace: 'Not enough space on this phone',
-    notSaved: "Couldn't be saved. This phone may be out of space.",
+    notSaved: "Couldn't be saved. Send it again.",
   },
   waiting: {
     title: 'Waiting for files',

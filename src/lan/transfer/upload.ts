@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
 import type { FileAccess } from '../../ports/fileAccess';
 import type { UploadCallbacks } from '../../ports/transferServer';
+import { isFullDisk } from '../../shared/fullDisk';
 import type { UploadFailure } from '../../shared/uploads';
 import { bodyLengthOf, type Exchange } from '../http/exchange';
 import { fileBytesOf, MAX_ENVELOPE_BYTES } from './multipart';
@@ -47,7 +48,7 @@ export function startUpload(
   }
 
   function blameStorage(error: unknown): never {
-    failure ??= 'notSaved';
+    failure ??= isFullDisk(error) ? 'noSpace' : 'notSaved';
     throw error;
   }
 

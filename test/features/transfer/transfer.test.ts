@@ -102,12 +102,12 @@ describe('an upload', () => {
     expect(jobs()).toMatchObject([{ state: 'done' }]);
   });
 
-  it('whose record storage refuses fails on both sides and leaves no file', async () => {
+  it('whose record finds the disk full fails on both sides and leaves no file', async () => {
     const { computer, repository, jobs, onDisk } = await openTransfer();
     repository.failing = true;
 
-    expect(await (await computer()).send('Lake.jpg', randomBytes(10))).toEqual({ refusal: 'notSaved' });
-    expect(jobs()).toMatchObject([{ state: 'failed', failure: 'notSaved' }]);
+    expect(await (await computer()).send('Lake.jpg', randomBytes(10))).toEqual({ refusal: 'noSpace' });
+    expect(jobs()).toMatchObject([{ state: 'failed', failure: 'noSpace' }]);
     expect(await onDisk()).toEqual([]);
   });
 

@@ -119,8 +119,8 @@ test('says so when the phone fills up in mid-upload', async () => {
 
   await choose(await makeFile('long.mp4', 2e9));
 
-  await sees(texts.problems.notSaved);
-  expect(endings()).toEqual(['notSaved']);
+  await sees(texts.problems.noSpace);
+  expect(endings()).toEqual(['noSpace']);
 });
 
 test('after the phone is switched off and on, asks for the new code and goes on with the file', async () => {

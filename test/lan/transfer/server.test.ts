@@ -162,8 +162,8 @@ describe.each(listeners)('on the %s listener', (listener) => {
 
     const { ticket } = await sendFirstMegabyte();
 
-    expect(await giveUp(ticket, 'interrupted')).toEqual({ status: 500, refusal: 'notSaved' });
-    await expectAborted('notSaved');
+    expect(await giveUp(ticket, 'interrupted')).toEqual({ status: 507, refusal: 'noSpace' });
+    await expectAborted('noSpace');
   });
 
   test('holds the sender back while the disk is busy', async () => {
