@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit/function/noop';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useRecords } from '../storage/hooks';
 import { useStoredSort, useTree } from './context';
 import type { Entry, FolderId } from './records';
@@ -19,7 +19,7 @@ export function useListing(folderId: FolderId, query: string) {
   useEffect(() => {
     if (query === '') return;
     const search = new AbortController();
-    const show = (found: Entry[]) => search.signal.aborted || setMatches(found);
+    const show = (found: Entry[]) => search.signal.aborted || startTransition(() => setMatches(found));
     searchNames(tree.entries, query, search.signal).then(show, noop);
     return () => search.abort();
   }, [query, tree]);
