@@ -1,4 +1,3 @@
-import { createMemoryRepository } from '../../fakes/memoryRepository';
 import { longTitle } from '../support/historyEntries';
 import { chooseFromMenu, importFiles, pickable, row, stockDocuments } from '../support/myDocuments';
 import { button } from '../support/watching';
@@ -22,7 +21,7 @@ async function showFiles(world) {
 
 const withFiles = (name, steps) => ({
   name,
-  setup: { launch: false, repository: createMemoryRepository() },
+  setup: { seedsFirst: true },
   async arrange(world) {
     await showFiles(world);
     await steps?.(world);
