@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 /** expo-file-system 57 over real files, refusing what its Kotlin and Swift refuse. */
@@ -23,9 +22,6 @@ class Item {
     check(this.uri.startsWith('file:'), `This method cannot be used with content URIs: ${this.uri}`);
     return fileURLToPath(this.uri);
   }
-  get name() {
-    return path.basename(this.path);
-  }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
   }
@@ -45,11 +41,6 @@ export class Directory extends Item {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists) check(idempotent, 'Unable to create: it already exists');
     else fs.mkdirSync(this.path, { recursive: intermediates });
-  }
-  list() {
-    return fs
-      .readdirSync(this.path, { withFileTypes: true })
-      .map((item) => new (item.isDirectory() ? Directory : File)(pathToFileURL(path.join(this.path, item.name)).href));
   }
 }
 
@@ -111,5 +102,6 @@ export const Paths = {
   availableDiskSpace: 8e9,
 };
 
-/** From expo-file-system/legacy, which reads a provider as a stream. */
+// From expo-file-system/legacy, which reads a provider as a stream.
+export const readDirectoryAsync = async (uri) => fs.readdirSync(new URL(uri));
 export const copyAsync = async ({ from, to }) => fs.writeFileSync(new URL(to), device.providers.get(from).text);

@@ -47,7 +47,8 @@ export function createPictures({ fileStore, mediaTools, documents, newId }: Pict
   }
 
   async function measure(file: MediaFile) {
-    if (file.kind === 'other' || (file.kind === 'photo' ? file.width : file.durationSec) !== null) return;
+    const isMeasured = (file.kind === 'photo' ? file.width : file.durationSec) !== null;
+    if (isMeasured || file.kind === 'other' || file.sizeBytes === 0) return;
     const kind = file.kind === 'memo' ? 'audio' : file.kind;
     await documents.describe(file.id, await mediaTools.measure(documents.uriOf(file), kind));
   }

@@ -16,5 +16,6 @@ export function useThumbnail(source: PictureSource | null): string | null {
 export function useFileThumbnail(file: MediaFile): string | null {
   const { uriOf } = useDocuments();
   const { id, kind } = file;
-  return useThumbnail(kind === 'video' || kind === 'photo' ? { id, kind, locate: () => uriOf(file) } : null);
+  const hasPicture = (kind === 'video' || kind === 'photo') && file.sizeBytes > 0;
+  return useThumbnail(hasPicture ? { id, kind, locate: () => uriOf(file) } : null);
 }

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileStore } from '../../ports/fileStore';
 
 export function createFileStore(): FileStore {
@@ -7,7 +8,8 @@ export function createFileStore(): FileStore {
     cacheUri: Paths.cache.uri,
     playableUri: (uri) => uri,
     makeFolder: async (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
-    list: async (uri) => new Directory(uri).list().map(({ name }) => name),
+    // `Directory.list` would block while it makes a native object for each of thousands of files.
+    list: readDirectoryAsync,
     move: async (from, to) => new File(from).move(new File(to), { overwrite: true }),
     copy: async (from, to) => new File(from).copy(new File(to), { overwrite: true }),
     freeBytes: async () => Paths.availableDiskSpace,

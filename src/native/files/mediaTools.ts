@@ -28,7 +28,8 @@ async function loadPlayer(uri: string, hold: Hold) {
   player.muted = true;
   player.audioMixingMode = 'mixWithOthers';
   const loaded = new Promise<SourceLoadEventPayload>((resolve, reject) => {
-    player.addListener('sourceLoad', resolve);
+    // iOS also reports that the empty source has loaded.
+    player.addListener('sourceLoad', (source) => source.videoSource && resolve(source));
     player.addListener('statusChange', ({ error }) => error && reject(new Error(error.message)));
     player.replaceAsync(uri).catch(reject);
   });

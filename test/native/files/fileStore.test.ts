@@ -7,6 +7,7 @@ import { device } from '../../fakes/expoFileSystem';
 import { phoneStorage } from '../../features/files/phoneStorage';
 
 vi.mock('expo-file-system', () => import('../../fakes/expoFileSystem'));
+vi.mock('expo-file-system/legacy', () => import('../../fakes/expoFileSystem'));
 
 async function storageOf(platform) {
   const phone = phoneStorage();
