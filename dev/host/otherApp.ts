@@ -7,7 +7,7 @@ import type { HostContext } from './part';
 /** Another app on the phone, which opens a file in Sofabeam. */
 export function createOtherApp({ dataFolder, phone }: HostContext) {
   let deliver: ((file: IncomingFile) => void) | undefined;
-  let forNextLaunch: IncomingFile | null = null;
+  const forNextLaunch: IncomingFile[] = [];
 
   return {
     /** While the app is not running, or with `atLaunch`, the file waits for its next start. */
@@ -22,15 +22,11 @@ export function createOtherApp({ dataFolder, phone }: HostContext) {
       };
       phone.setState({ showing: 'app' });
       if (deliver && !atLaunch) deliver(file);
-      else forNextLaunch = file;
+      else forNextLaunch.push(file);
     },
 
     forApp: (signal: AbortSignal) => ({
-      launchFile() {
-        const file = forNextLaunch;
-        forNextLaunch = null;
-        return file;
-      },
+      launchFiles: () => forNextLaunch.splice(0),
       onOpened(listener: (file: IncomingFile) => void) {
         deliver = listener;
         signal.addEventListener('abort', () => (deliver = undefined));

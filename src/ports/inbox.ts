@@ -5,7 +5,8 @@ export interface IncomingFile {
   name: string;
   mimeType: string | null;
   sizeBytes: number | null;
-  writeTo(uri: string): Promise<void>;
+  /** Missing when the system has copied the file into the app already, to `link`. */
+  writeTo?(uri: string): Promise<void>;
   /** Removes any copy that the system made for the handover. */
   release(): Promise<void>;
 }
@@ -14,8 +15,8 @@ export interface IncomingFile {
 export interface Inbox {
   /** Opens the system's document picker. Empty when it is cancelled. */
   pick(): Promise<IncomingFile[]>;
-  /** The file that the app was started to open. */
-  launchFile(): Promise<IncomingFile | null>;
+  /** What the app was started to open. */
+  launchFiles(): Promise<IncomingFile[]>;
   /** For files that are opened while the app is running. */
   onOpened(listener: (file: IncomingFile) => void): void;
 }

@@ -22,6 +22,9 @@ class Item {
     check(this.uri.startsWith('file:'), `This method cannot be used with content URIs: ${this.uri}`);
     return fileURLToPath(this.uri);
   }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
   }
@@ -41,6 +44,9 @@ export class Directory extends Item {
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists) check(idempotent, 'Unable to create: it already exists');
     else fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this.uri + encodeURIComponent(name)));
   }
 }
 

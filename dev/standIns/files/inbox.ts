@@ -5,7 +5,7 @@ import type { Connection } from '../connection';
 
 export function createInbox({ host }: Connection, fileStore: FileStore): Inbox {
   return {
-    launchFile: host.files.launchFile,
+    launchFiles: host.files.launchFiles,
     onOpened: (listener) => void host.files.onOpened(listener),
     async pick() {
       const { assets } = await getDocumentAsync({ multiple: true, base64: false });

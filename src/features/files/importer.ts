@@ -49,7 +49,7 @@ export function createImporter({ documents, fileStore, notices }: ImporterNeeds)
       store.getState().current === file && store.setState({ bytesDone: size ?? 0 });
     const watching = setInterval(() => void fileStore.sizeOf(uri).then(report, noop), PROGRESS_EVERY_MS);
     try {
-      await file.writeTo(uri);
+      await file.writeTo?.(uri);
       if (((await fileStore.sizeOf(uri)) ?? 0) < (file.sizeBytes ?? 0)) throw new FileError('unreadable');
     } catch (error) {
       // A phone words its errors in its own language, so a full disk is also recognised by looking.
@@ -63,10 +63,15 @@ export function createImporter({ documents, fileStore, notices }: ImporterNeeds)
   async function save(file: IncomingFile, folderId: FolderId, cancelled: AbortSignal): Promise<MediaFile[]> {
     if (cancelled.aborted) return [];
     const { name, mimeType, sizeBytes } = file;
+    const details = { name, mimeType, source: 'import', folderId } as const;
+    if (!file.writeTo) {
+      await documents.ensureRoom(0);
+      return [await documents.keep(file.link, details)];
+    }
     const pending = await documents.beginSave(sizeBytes ?? 0);
     try {
       await copyWhole(file, pending.uri);
-      return cancelled.aborted ? [] : [await pending.commit({ name, mimeType, source: 'import', folderId })];
+      return cancelled.aborted ? [] : [await pending.commit(details)];
     } finally {
       await pending.discard();
     }

@@ -10,10 +10,10 @@ const AFTER_FIRST_PAINT_MS = 500;
 export function useFilesUpkeep() {
   const navigation = useNavigation();
   const { load } = useDocuments();
-  const { store, receiveLaunchFile } = useArrivals();
+  const { store, receiveLaunchFiles } = useArrivals();
   const arrival = useStore(store);
 
-  useEffect(() => receiveLaunchFile(), [receiveLaunchFile]);
+  useEffect(() => receiveLaunchFiles(), [receiveLaunchFiles]);
 
   useEffect(() => {
     const timer = setTimeout(() => void load().catch(noop), AFTER_FIRST_PAINT_MS);

@@ -72,6 +72,7 @@ export const files = {
     search: { title: 'No files found', message: 'Check the spelling, or try part of the name.' },
   },
   untitled: 'Untitled',
+  nameless: { video: 'Video {{time}}', audio: 'Audio {{time}}', photo: 'Photo {{time}}' },
   recovered: 'Recovered',
   topFolders: { camera: 'Camera', recorder: 'Voice Memos', import: 'Imported', wifi: 'Imported' },
   problems: {

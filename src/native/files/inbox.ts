@@ -1,6 +1,7 @@
+import { compact } from 'es-toolkit/array/compact';
 import { attempt } from 'es-toolkit/util/attempt';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -8,14 +9,20 @@ import type { Inbox, IncomingFile } from '../../ports/inbox';
 
 type Handover = Pick<IncomingFile, 'writeTo' | 'release'>;
 
+/** The names of the copies that are being imported. iOS keeps them distinct. */
+const underWay = new Set<string>();
+
 /** iOS has copied the file into the app already. */
-const ownCopy = (link: string): Handover => ({
-  writeTo: async (uri) => new File(link).move(new File(uri), { overwrite: true }),
-  async release() {
-    const copy = new File(link);
-    if (copy.exists) copy.delete();
-  },
-});
+function ownCopy(link: string): Handover {
+  const copy = new File(link);
+  underWay.add(copy.name);
+  return {
+    async release() {
+      underWay.delete(copy.name);
+      if (copy.exists) copy.delete();
+    },
+  };
+}
 
 /** Android lets the app read the other app's file. */
 const lent = (link: string): Handover => ({
@@ -35,6 +42,7 @@ function takeFileAt(link: string | null): IncomingFile | null {
   if (!link || !(Platform.OS === 'ios' ? /^file:.*Inbox\/[^/]+$/ : /^content:/).test(link)) return null;
   // Or the next screen to be made would be handed it again.
   clearInitialURL();
+  if (underWay.has(new File(link).name)) return null;
   const lastPart = link.replace(/[?#].*/, '').replace(/.*\//, '');
   const [, name] = attempt(() => decodeURIComponent(lastPart));
   const [, details] = attempt(() => {
@@ -42,6 +50,13 @@ function takeFileAt(link: string | null): IncomingFile | null {
     return file.exists ? { mimeType: file.type || null, sizeBytes: file.size } : null;
   });
   return { link, name: name ?? lastPart, mimeType: null, sizeBytes: null, ...details, ...handoverOf(link) };
+}
+
+/** iOS gives the link of only the last of several files, and none for those that an interrupted run left. */
+function launchLinks(): (string | null)[] {
+  if (Platform.OS !== 'ios') return [getLinkingURL()];
+  const folder = new Directory(`${Paths.document.uri}Inbox/`);
+  return folder.exists ? folder.list().map(({ uri }) => uri) : [];
 }
 
 export const inbox: Inbox = {
@@ -56,7 +71,7 @@ export const inbox: Inbox = {
     }));
   },
 
-  launchFile: async () => takeFileAt(getLinkingURL()),
+  launchFiles: async () => compact(launchLinks().map(takeFileAt)),
 
   onOpened(listener) {
     addEventListener('url', ({ url }) => {

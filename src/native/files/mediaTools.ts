@@ -23,15 +23,13 @@ async function releasing<Result>(work: (hold: Hold) => Promise<Result>): Promise
   }
 }
 
+/** It never plays. Muting it would make iOS reset the audio session under a memo or a song. */
 async function loadPlayer(uri: string, hold: Hold) {
-  const player = hold(createVideoPlayer(null));
-  player.muted = true;
-  player.audioMixingMode = 'mixWithOthers';
+  const player = hold(createVideoPlayer(uri));
   const loaded = new Promise<SourceLoadEventPayload>((resolve, reject) => {
     // iOS also reports that the empty source has loaded.
     player.addListener('sourceLoad', (source) => source.videoSource && resolve(source));
     player.addListener('statusChange', ({ error }) => error && reject(new Error(error.message)));
-    player.replaceAsync(uri).catch(reject);
   });
   return { player, ...(await pTimeout(loaded, { milliseconds: LOAD_TIMEOUT_MS })) };
 }

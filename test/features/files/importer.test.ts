@@ -80,9 +80,12 @@ it('imports the file that the app was started with once, and each one opened lat
   async function startWith(launchFile, openedLater) {
     const app = phone.launch();
     const watch = vi.fn();
-    const inbox = { launchFile: async () => launchFile, onOpened: (listener) => openedLater && listener(openedLater) };
+    const inbox = {
+      launchFiles: async () => (launchFile ? [launchFile] : []),
+      onOpened: (listener) => openedLater && listener(openedLater),
+    };
     const arrivals = receiveOpenedFiles({ ...app, inbox, notices: { watch } });
-    arrivals.receiveLaunchFile();
+    arrivals.receiveLaunchFiles();
     await Promise.all(watch.mock.calls.flat());
     return { hasArrival: arrivals.store.getState() !== null, files: phone.filesOnDisk().length };
   }
@@ -92,4 +95,15 @@ it('imports the file that the app was started with once, and each one opened lat
   expect(await startWith(incoming('clip.mp4', '', { sizeBytes: null }))).toEqual({ hasArrival: false, files: 1 });
   expect(await startWith(incoming('clip.mp4', 'other bytes at that link'))).toEqual({ hasArrival: true, files: 2 });
   expect(await startWith(null, incoming('clip.mp4'))).toEqual({ hasArrival: true, files: 3 });
+});
+
+it.each([
+  ['1234', /^Video \d{4}-\d\d-\d\d \d\d\.\d\d\.mp4$/],
+  ['video:1234', /^Video .+\.mp4$/],
+  ['Holiday', /^Holiday\.mp4$/],
+])('names a video whose link ends in %j', async (ending, name) => {
+  const app = phoneStorage().launch();
+  const inbox = { onOpened: (listener) => listener(incoming(ending, 'bytes', { mimeType: 'video/mp4' })) };
+  const [saved] = await new Promise((watch) => receiveOpenedFiles({ ...app, inbox, notices: { watch } }));
+  expect(saved.name).toMatch(name);
 });

@@ -16,7 +16,7 @@ vi.mock('expo-linking', () => ({
   addEventListener: (_, listener) => (system.open = (url) => listener({ url })),
 }));
 
-const launchedWith = (OS, launchLink) => Object.assign(system, { OS, launchLink }) && inbox.launchFile();
+const launchedWith = (OS, launchLink) => Object.assign(system, { OS, launchLink }) && inbox.launchFiles();
 
 it.each([
   ['content://files.app/root/My%20clip%20%231.MP4?grant=a/b', false, 'My clip #1.MP4'],
@@ -27,36 +27,42 @@ it.each([
 ])('imports %s on Android', async (link, isPipe, name) => {
   device.providers.set(link, { text: 'bytes', type: 'video/mp4', isPipe });
   const app = phoneStorage().launch();
-  const saved = await app.importer.add([await launchedWith('android', link)], null);
+  const saved = await app.importer.add(await launchedWith('android', link), null);
 
   expect(saved).toMatchObject([{ kind: 'video', path: expect.stringMatching(/\.mp4$/) }]);
   expect(await app.contents()).toEqual({ [name]: 'bytes' });
-  expect(await inbox.launchFile()).toBeNull();
+  expect(await inbox.launchFiles()).toEqual([]);
 });
 
 it.each([
   ['android', 'file:///data/data/app.sofabeam.mobile/Inbox/RKStorage'],
   ['android', 'sofabeam://expo-development-client/?url=x'],
   ['ios', 'file:///app/Documents/kept/import_1.mp4'],
-  ['ios', null],
-])('on %s takes %s for no file', async (OS, link) => expect(await launchedWith(OS, link)).toBeNull());
+])('on %s takes %s for no file', (OS, link) => {
+  const opened = vi.fn();
+  system.OS = OS;
+  inbox.onOpened(opened);
+  system.open(link);
+  expect(opened).not.toHaveBeenCalled();
+});
 
-it('empties the iOS Inbox, whether or not a file is saved', async () => {
+it('takes all that the iOS Inbox holds once, needs no room for it twice, and leaves nothing there', async () => {
   const phone = phoneStorage();
   const folder = `${phone.fileStore.documentsUri}Inbox/`;
   const opened = [];
-  system.OS = 'ios';
+  [system.OS, device.root] = ['ios', phone.root];
   inbox.onOpened((file) => opened.push(file));
   mkdirSync(new URL(folder), { recursive: true });
-  for (const name of ['Cafe%CC%81.MOV', 'huge.mov']) {
-    writeFileSync(new URL(folder + name), 'bytes');
-    system.open(folder + name);
-  }
+  for (const name of ['Cafe%CC%81.MOV', 'left.mov', 'refused.mov']) writeFileSync(new URL(folder + name), 'bytes');
+  system.open(`${folder}Cafe%CC%81.MOV`);
+  opened.push(...(await inbox.launchFiles()));
+  expect(opened).toHaveLength(3);
 
-  const app = phone.launch();
-  await app.importer.add([opened[0], { ...opened[1], sizeBytes: 1e18 }], null);
-  expect(await app.contents()).toEqual({ 'Café.MOV': 'bytes' });
-  expect(phone.filesOnDisk()).toHaveLength(1);
+  const free = [50e6, 50e6, 49e6];
+  const app = phone.launch({ fileStore: { ...phone.fileStore, freeBytes: async () => free.shift() } });
+  await app.importer.add(opened, null);
+  expect(await app.contents()).toEqual({ 'Café.MOV': 'bytes', 'left.mov': 'bytes' });
+  expect(phone.filesOnDisk()).toHaveLength(2);
 });
 
 it("takes the picker's names, and nothing when it is cancelled", async () => {

@@ -30,19 +30,19 @@ vi.mock('expo-image-manipulator', () => ({
 }));
 
 vi.mock('expo-video', () => ({
-  createVideoPlayer() {
+  createVideoPlayer(uri) {
     const listeners = {};
+    setTimeout(() => {
+      listeners.sourceLoad({ videoSource: null, availableVideoTracks: [] });
+      listeners.statusChange({ status: 'loading' });
+      if (uri === 'truncated.mp4')
+        return listeners.statusChange({ status: 'error', error: { message: 'Cannot open' } });
+      const availableVideoTracks = uri === 'clip.mp4' ? [{ size: { width: 1920, height: 1080 } }] : [];
+      listeners.sourceLoad({ videoSource: { uri }, duration: 42, availableVideoTracks });
+    });
     return shared({
       addListener: (name, listener) => (listeners[name] = listener),
       generateThumbnailsAsync: async () => [shared({ width: 1920, height: 1080 })],
-      async replaceAsync(uri) {
-        listeners.sourceLoad({ videoSource: null, availableVideoTracks: [] });
-        listeners.statusChange({ status: 'loading' });
-        if (uri === 'truncated.mp4')
-          return listeners.statusChange({ status: 'error', error: { message: 'Cannot open' } });
-        const availableVideoTracks = uri === 'clip.mp4' ? [{ size: { width: 1920, height: 1080 } }] : [];
-        listeners.sourceLoad({ videoSource: { uri }, duration: 42, availableVideoTracks });
-      },
     });
   },
 }));
