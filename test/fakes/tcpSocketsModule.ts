@@ -21,7 +21,7 @@ const base64 = {
  * react-native-tcp-socket's native module on Node's sockets. It throws wherever Android would crash, and notes that
  * and each leaked thread in `faults`, since a promise could swallow the throw.
  */
-export function createFakeTcpModule(os: (typeof phoneSystems)[number]) {
+function createFakeTcpModule(os: (typeof phoneSystems)[number]) {
   const android = os === 'android';
   const events = new EventEmitter();
   const clients = new Map<number, net.Socket>();
