@@ -7,6 +7,7 @@ import { layout } from '../../theme/layout';
 import { useTransition } from '../../theme/motion';
 import { radius, sizes, space } from '../../theme/tokens';
 import { Button, Text } from '../kit';
+import { usePresence } from '../kit/usePresence';
 
 export interface Closable {
   isOpen: boolean;
@@ -24,6 +25,8 @@ interface Props extends Closable {
 export function DialogFrame({ isOpen, onClose, title, message, children, closesOutside }: Props) {
   const transition = useTransition();
   const { top } = useSafeAreaInsets();
+  if (!usePresence(isOpen)) return null;
+
   return (
     <AlertDialog isOpen={isOpen} onClose={onClose} closeOnOverlayClick={closesOutside}>
       <AlertDialogBackdrop {...transition} />

@@ -21,18 +21,26 @@ interface Props extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-const states = { ':active': { opacity: opacity.pressed }, ':disabled': { opacity: opacity.disabled } };
+// When the theme changes, gluestack goes back to the state that a button first had, so the prop does the dimming.
+const states = { ':active': { opacity: opacity.pressed }, ':disabled': { opacity: 1 } };
 
 export function Button({ label, spokenLabel, icon, tone = 'primary', busy, disabled, onPress, style }: Props) {
   const { ink, backgroundColor } = useTone(tone);
+  const isDisabled = disabled || busy;
   const isLink = tone === 'link';
   return (
     <GluestackButton
       aria-label={spokenLabel ?? label}
-      isDisabled={disabled || busy}
+      isDisabled={isDisabled}
       onPress={() => onPress()}
       sx={states}
-      style={StyleSheet.flatten([styles.button, isLink && styles.link, { backgroundColor }, style])}
+      style={StyleSheet.flatten([
+        styles.button,
+        isLink && styles.link,
+        { backgroundColor },
+        isDisabled && styles.disabled,
+        style,
+      ])}
     >
       {busy ? <Spinner color={ink} /> : icon && <Icon name={icon} size={18} color={ink} />}
       <Text variant={isLink ? 'label' : 'strong'} color={ink} centered style={styles.label}>
@@ -53,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   link: { minHeight: sizes.touch, paddingHorizontal: 0, gap: space.xs },
+  disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
 });

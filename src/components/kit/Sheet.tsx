@@ -14,6 +14,7 @@ import { useTransition } from '../../theme/motion';
 import { sizes, space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { usePresence } from './usePresence';
 
 interface Props {
   isOpen: boolean;
@@ -30,12 +31,14 @@ export function Sheet({ isOpen, title, scrolls = true, onClose, children }: Prop
   const insets = useSafeAreaInsets();
   const transition = useTransition();
   const maxHeight = height - insets.top - sizes.touch;
+  if (!usePresence(isOpen)) return null;
 
   return (
     <Actionsheet isOpen={isOpen} onClose={onClose}>
       <ActionsheetBackdrop {...transition} />
       <ActionsheetContent
         aria-label={title}
+        accessibilityViewIsModal
         h="auto"
         shadowOpacity={0}
         {...transition}
