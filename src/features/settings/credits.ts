@@ -30,7 +30,6 @@ const packagesByLicence = {
     'expo-image-manipulator',
     'expo-keep-awake',
     'expo-linking',
-    'expo-localization',
     'expo-media-library',
     'expo-network',
     'expo-splash-screen',
