@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { StorageError } from '../storage/collection';
+import { isFullDisk } from '../../shared/fullDisk';
 
 export type NameProblem = 'emptyName' | 'forbiddenCharacter' | 'fileNameTooLong' | 'folderNameTooLong';
 
@@ -14,14 +14,6 @@ export class FileError extends Error {
     super(t(`files.problems.${problem}`), { cause });
     this.problem = problem;
   }
-}
-
-/** As Android, iOS, SQLite and a browser put it. */
-const FULL_DISK = /ENOSPC|no space left|enough space|out of space|disk is full|quota/i;
-
-function isFullDisk(error: unknown): boolean {
-  if (error instanceof StorageError) return isFullDisk(error.cause);
-  return error instanceof Error && FULL_DISK.test(error.message);
 }
 
 /** Names the cause of any failure. `otherwise` is for one that does not tell. */
