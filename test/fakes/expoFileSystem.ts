@@ -23,7 +23,7 @@ class Item {
     return fileURLToPath(this.uri);
   }
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(new URL(this.uri).pathname).split('/').at(-1);
   }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });

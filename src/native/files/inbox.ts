@@ -12,6 +12,8 @@ type Handover = Pick<IncomingFile, 'writeTo' | 'release'>;
 /** The names of the copies that are being imported. iOS keeps them distinct. */
 const underWay = new Set<string>();
 
+const isTaken = (copy: File) => underWay.has(copy.name) || !copy.exists;
+
 /** iOS has copied the file into the app already. */
 function ownCopy(link: string): Handover {
   const copy = new File(link);
@@ -42,7 +44,7 @@ function takeFileAt(link: string | null): IncomingFile | null {
   if (!link || !(Platform.OS === 'ios' ? /^file:.*Inbox\/[^/]+$/ : /^content:/).test(link)) return null;
   // Or the next screen to be made would be handed it again.
   clearInitialURL();
-  if (underWay.has(new File(link).name)) return null;
+  if (Platform.OS === 'ios' && isTaken(new File(link))) return null;
   const lastPart = link.replace(/[?#].*/, '').replace(/.*\//, '');
   const [, name] = attempt(() => decodeURIComponent(lastPart));
   const [, details] = attempt(() => {

@@ -63,6 +63,9 @@ it('takes all that the iOS Inbox holds once, needs no room for it twice, and lea
   await app.importer.add(opened, null);
   expect(await app.contents()).toEqual({ 'Café.MOV': 'bytes', 'left.mov': 'bytes' });
   expect(phone.filesOnDisk()).toHaveLength(2);
+
+  system.open(`${folder}left.mov`);
+  expect(opened).toHaveLength(3);
 });
 
 it("takes the picker's names, and nothing when it is cancelled", async () => {
