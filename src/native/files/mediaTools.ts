@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type SourceLoadEventPayload } from 'expo-video';
 import pTimeout from 'p-timeout';
+import { Image as PlainImage } from 'react-native';
 import type { MediaTools, Size } from '../../ports/mediaTools';
 import { fitWithin, known, stillTimeSec } from '../../shared/stills';
 
@@ -54,7 +55,8 @@ export const mediaTools: MediaTools = {
   measure: (uri, kind) =>
     releasing(async (hold) => {
       if (kind === 'photo') {
-        const { width, height } = await decodeWhole(uri, hold);
+        // This reads only the header. Decoded, a 48 MP photo takes 190 MB.
+        const { width, height } = await PlainImage.getSize(uri);
         return { durationSec: null, width, height };
       }
       const { duration, availableVideoTracks } = await loadPlayer(uri, hold);

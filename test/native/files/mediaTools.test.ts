@@ -10,6 +10,7 @@ const { held, shared } = vi.hoisted(() => {
   return { held, shared };
 });
 
+vi.mock('react-native', () => ({ Image: { getSize: async () => ({ width: 6048, height: 8064 }) } }));
 vi.mock('expo-image', () => ({ Image: { loadAsync: async () => shared({ width: 3024, height: 4032 }) } }));
 
 vi.mock('expo-image-manipulator', () => ({
@@ -52,7 +53,7 @@ beforeEach(() => () => expect(held.size, 'native objects left unreleased').toBe(
 it.each([
   ['clip.mp4', 'video', { durationSec: 42, width: 1920, height: 1080 }],
   ['song.mp3', 'audio', { durationSec: 42, width: null, height: null }],
-  ['small.gif', 'photo', { durationSec: null, width: 200, height: 100 }],
+  ['portrait.heic', 'photo', { durationSec: null, width: 6048, height: 8064 }],
 ])('measures %s', async (uri, kind, measures) => expect(await mediaTools.measure(uri, kind)).toEqual(measures));
 
 it.each([
