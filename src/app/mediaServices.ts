@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function/once';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { MediaContext } from '../features/media/context';
-import type { LocalMedia } from '../features/media/localMedia';
+import { castableOfFile, type LocalMedia } from '../features/media/localMedia';
 import { createPlaylist } from '../features/media/playlist';
 import { createLocate } from '../features/media/sources';
 import { stayAwakeWhileServing } from '../features/media/stayingAwake';
@@ -25,7 +25,7 @@ async function claimAudio() {
 
 export async function startMediaServices(platform: Platform, casting: CastingServices, files: FilesServices) {
   const { documents, pictures } = files;
-  const { notices, session, wifi } = casting;
+  const { notices, queue, session, wifi } = casting;
   const locate = createLocate({ ...platform, documents, notices });
   const shareFile = startStreaming({ ...platform, locate, notices, session, wifi, pictures });
   const music = createMusic({ claimAudio, locate, notices, session });
@@ -38,6 +38,11 @@ export async function startMediaServices(platform: Platform, casting: CastingSer
     photos.open(media, list);
     return { media, playlist: photos };
   }
+
+  documents.on('renamed', (file) => {
+    const media = castableOfFile(file);
+    if (media) queue.retitle(file.id, media.file.title);
+  });
 
   documents.on('removed', (files) => {
     const refIds = new Set(files.map(({ id }) => id));

@@ -8,7 +8,7 @@ import { createEmitter } from '../../shared/emitter';
 import { openCatalogue } from './catalogue';
 import { asFileError, FileError } from './fileError';
 import { createFolder, move, rename } from './organising';
-import type { Entry, Folder, FolderId, MediaFile } from './records';
+import { isFile, type Entry, type Folder, type FolderId, type MediaFile } from './records';
 import { recover } from './recovery';
 import { remove } from './removing';
 import { moveIn, topFolderOf, type NewFile } from './saving';
@@ -25,6 +25,7 @@ interface DocumentsState {
 
 interface DocumentsEvents {
   saved: [file: MediaFile];
+  renamed: [file: MediaFile];
   removed: [files: MediaFile[]];
 }
 
@@ -123,7 +124,6 @@ export function createDocuments({ repository, fileStore, newId }: DocumentsNeeds
     createFolder: (name, parentId) => change((shelf) => createFolder(shelf, name, parentId)),
     topFolderOf: (source) => change((shelf) => topFolderOf(shelf, source)),
     remove: (ids) => change((shelf) => remove(shelf, ids, (files) => events.emit('removed', files))),
-    rename: (id, name) => change((shelf) => rename(shelf, id, name)),
     move: (ids, folderId) => change((shelf) => move(shelf, ids, folderId)),
 
     beginSave: (sizeBytes, reservedBytes) =>
@@ -138,6 +138,13 @@ export function createDocuments({ repository, fileStore, newId }: DocumentsNeeds
           commit: (details) => keep(uri, details, id),
           discard: () => fileStore.remove(uri).catch(noop),
         };
+      }),
+
+    rename: (id, name) =>
+      change(async (shelf) => {
+        const entry = await rename(shelf, id, name);
+        if (isFile(entry)) events.emit('renamed', entry);
+        return entry;
       }),
 
     describe: (id, details) =>

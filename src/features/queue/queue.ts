@@ -26,6 +26,7 @@ export interface CastQueue {
   reorder(from: number, to: number): void;
   remove(matches: (item: QueueItem) => boolean): void;
   clearWaiting(): void;
+  retitle(fileId: string, title: string): void;
   /** The rest is for the session, which plays whatever becomes current. */
   insertAsCurrent(castable: Castable): QueueItem;
   /** A waiting item moves up to the cursor first, so that none is passed over. */
@@ -88,6 +89,13 @@ export async function openQueue({ repository, newId, notices }: Needs): Promise<
     },
 
     clearWaiting: () => change([], store.getState().waiting),
+
+    retitle(fileId, title) {
+      const retitled = items.flatMap((item) =>
+        item.sourceType === 'file' && item.refId === fileId ? { ...item, file: { ...item.file, title } } : [],
+      );
+      change(retitled, []);
+    },
 
     insertAsCurrent(castable) {
       const item = { ...castable, id: newId(), order: 0 };

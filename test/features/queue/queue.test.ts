@@ -3,7 +3,7 @@ import { setImmediate as writesDone } from 'node:timers/promises';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createNotices } from '../../../src/features/notices/notices';
-import { castableVideo } from '../../../src/features/queue/item';
+import { castableFile, castableVideo } from '../../../src/features/queue/item';
 import { openQueue } from '../../../src/features/queue/queue';
 import { createMemoryRepository } from '../../fakes/memoryRepository';
 import { aVideo } from '../../support/casting';
@@ -37,6 +37,16 @@ describe('the queue', () => {
     queue.insertAsCurrent(named('y'));
     queue.remove(({ refId }) => refId === 'y');
     expect(picture(queue)).toBe('[x]ab');
+  });
+
+  it("keeps a renamed file's new title, and its place", async () => {
+    const { queue, repository } = await queueOf('a');
+    const song = { title: 'Old', kind: 'audio', mimeType: 'audio/mpeg', durationSec: null, artworkUri: null };
+    queue.add([castableFile('f', song), castableFile('g', song)]);
+    queue.retitle('f', 'New');
+    await writesDone();
+    const { waiting } = (await open(repository)).store.getState();
+    expect(waiting.map(({ file }) => file?.title)).toEqual([undefined, 'New', 'Old']);
   });
 
   it('stays in order while storage refuses writes', async () => {
