@@ -6,7 +6,16 @@ export default defineConfig({
     // Many tests only wait on a stand-in TV, so no core is held back.
     maxWorkers: '100%',
     projects: [
-      { test: { name: 'unit', include: ['test/**/*.test.ts'], exclude: ['test/interop/**'], testTimeout: 60_000 } },
+      {
+        test: {
+          name: 'unit',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/interop/**'],
+          testTimeout: 60_000,
+          // Each test file would load these anew, a few hundred modules in all.
+          deps: { optimizer: { ssr: { enabled: true, include: ['date-fns', 'es-toolkit', 'zod'] } } },
+        },
+      },
       {
         test: {
           name: 'interop',
