@@ -9,7 +9,8 @@ const percent = (fraction: number) => clamp(fraction || 0, 0, 1) * 100;
 export function ProgressBar({ value, label }: { value: number; label: string }) {
   const styles = useStyles();
   return (
-    <Progress aria-label={label} value={Math.round(percent(value))} style={styles.rail}>
+    // gluestack sets an orientation, which a progress bar may not have.
+    <Progress aria-label={label} aria-orientation={undefined} value={Math.round(percent(value))} style={styles.rail}>
       <ProgressFilledTrack bgColor={styles.filled.backgroundColor} />
     </Progress>
   );
