@@ -89,7 +89,10 @@ const plugins: ExpoConfig['plugins'] = [
     { cameraPermission: reasons.camera, microphonePermission: reasons.microphone, barcodeScannerEnabled: false },
   ],
   ['expo-audio', { microphonePermission: reasons.microphone, enableBackgroundPlayback: true }],
-  ['expo-media-library', { photosPermission: reasons.photos, savePhotosPermission: false }],
+  [
+    'expo-media-library',
+    { photosPermission: reasons.photos, savePhotosPermission: false, preventAutomaticLimitedAccessAlert: true },
+  ],
   ['./plugins/withCastingService.ts', { icon: './assets/notification-icon.png' }],
   ['./plugins/withAsyncStorageSize.ts', { megabytes: 64 }],
 ];
