@@ -1,4 +1,5 @@
-import { isPrimitive, pickBy } from 'es-toolkit';
+import { isPrimitive } from 'es-toolkit/predicate/isPrimitive';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { CastError } from '../../src/shared/castError';
 
 /** The classes that code tests for with `instanceof`, by their `name`. */

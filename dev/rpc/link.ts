@@ -1,6 +1,8 @@
 import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
 import { createBirpc } from 'birpc';
-import { dropRightWhile, isUndefined, noop } from 'es-toolkit';
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
+import { noop } from 'es-toolkit/function/noop';
 import { packError, unpackError, type PackedError } from './errors';
 
 /** A value as the other end gets it: its data copied, and its functions asynchronous. */

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { CastDriverEvents, CastDrivers } from '../../src/ports/castDriver';
 import { remoteEvents } from '../rpc/sharing';
 import type { Connection } from './connection';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function/once';
 import type { System, SystemEvents } from '../../src/ports/system';
 import { createEmitter } from '../../src/shared/emitter';
 import type { Connection } from './connection';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useStore } from 'zustand';
 import { permissionKinds, permissionNames } from '../../host/phoneState';
 import type { Connection } from '../connection';
