@@ -54,10 +54,11 @@ export function StackPage({ title, trailing, onBack, ...body }: StackPageProps) 
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const minWidth = trailing ? 76 : sizes.touch - space.md;
   return (
     <View style={[styles.page, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.header}>
-        <View style={styles.side}>
+        <View style={[styles.side, { minWidth }]}>
           <IconButton
             icon="chevron-back"
             iconSize={24}
@@ -70,7 +71,7 @@ export function StackPage({ title, trailing, onBack, ...body }: StackPageProps) 
         <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, styles.end]}>{trailing}</View>
+        <View style={[styles.side, styles.end, { minWidth }]}>{trailing}</View>
       </View>
       <Body {...body} />
     </View>
@@ -104,7 +105,7 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   tabTitle: { flexShrink: 0, maxWidth: '70%' },
   title: { flexShrink: 1 },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 76, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   back: { marginLeft: -space.md },
   content: { flexGrow: 1, gap: space.lg, paddingBottom: space.xl },
