@@ -15,6 +15,7 @@ export const history = {
   undo: 'Undo',
   clearQuestion: {
     title: 'Clear all history?',
+    message_zero: 'Sofabeam will forget your recent sites.',
     message_one: 'Sofabeam will forget 1 video, your place in it and your recent sites.',
     message_other: 'Sofabeam will forget {{count}} videos, your place in each and your recent sites.',
   },

@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
-import { useDialogs } from '../../components/dialogs/context';
+import { useClearHistory } from '../../components/history/useClearHistory';
 import { Button, SearchField, StatusPanel } from '../../components/kit';
 import { StackPage } from '../../components/Page';
 import { searchPages } from '../../features/browser/searchPages';
-import { useHistory, useHistoryEntries } from '../../features/history/context';
+import { useHistoryEntries } from '../../features/history/context';
 import type { WebHistoryEntry } from '../../features/history/entry';
-import { useNotices } from '../../features/notices/context';
 import { layout, useBreakpoints } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { HistoryRow } from './HistoryRow';
@@ -21,11 +20,16 @@ export function HistoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const entries = useHistoryEntries();
+  const clear = useClearHistory();
   const isEmpty = entries.length === 0;
   const findVideo = () => navigation.navigate('Home', { screen: 'Browser' }, { pop: true });
 
   return (
-    <StackPage title={t('history.title')} scrolls={isEmpty} trailing={!isEmpty && <ClearAll count={entries.length} />}>
+    <StackPage
+      title={t('history.title')}
+      scrolls={isEmpty}
+      trailing={!isEmpty && <Button tone="link" label={t('history.clearAll')} onPress={clear} />}
+    >
       {isEmpty ? (
         <StatusPanel
           icon="time-outline"
@@ -38,21 +42,6 @@ export function HistoryScreen() {
       )}
     </StackPage>
   );
-}
-
-function ClearAll({ count }: { count: number }) {
-  const { t } = useTranslation();
-  const dialogs = useDialogs();
-  const history = useHistory();
-  const notices = useNotices();
-  const ask = () =>
-    dialogs.confirm({
-      title: t('history.clearQuestion.title'),
-      message: t('history.clearQuestion.message', { count }),
-      confirmLabel: t('history.clearAll'),
-      onConfirm: () => notices.watch(history.clear()),
-    });
-  return <Button tone="link" label={t('history.clearAll')} onPress={ask} />;
 }
 
 const sharesDay = (entry: WebHistoryEntry, other?: WebHistoryEntry) =>
