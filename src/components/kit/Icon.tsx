@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../../theme/context';
 import { layout } from '../../theme/layout';
@@ -12,9 +13,9 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 22, color = 'ink' }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }: Props) {
   return <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />;
-}
+});
 
 /** An icon on a soft rounded square. */
 export function IconWell({ name, size = 44, color = 'accent', fill = 'accentSoft' }: Props & { fill?: ColorName }) {

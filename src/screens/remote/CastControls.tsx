@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, LiveTag, Text } from '../../components/kit';
@@ -21,7 +22,7 @@ export function CastControls({ item }: { item: QueueItem }) {
   const lacking = useSession(lackingControls);
   const playback = useSession(({ playback }) => playback);
   const [previous, next] = [useCanStep('previous'), useCanStep('next')];
-  const { kind, isLive } = detailsOf(item);
+  const { kind, isLive, pageUrl } = detailsOf(item);
   const isPhoto = kind === 'photo';
   const hasTimeline = !isPhoto && !isLive;
   const command = playback !== 'playing' ? 'play' : isPhoto ? 'stop' : 'pause';
@@ -50,7 +51,10 @@ export function CastControls({ item }: { item: QueueItem }) {
         </Text>
       )}
       <KeepOpenNote />
-      <Shortcuts item={item} />
+      <View style={styles.shortcuts}>
+        <StartOver item={item} />
+        {pageUrl ? <OpenPage url={pageUrl} /> : null}
+      </View>
     </View>
   );
 }
@@ -62,35 +66,20 @@ function TvSeekBar({ disabled }: { disabled: boolean }) {
   return <SeekBar {...times} disabled={disabled} onSeek={session.seek} />;
 }
 
-function Shortcuts({ item }: { item: QueueItem }) {
+const StartOver = memo(function StartOver({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useNavigation();
   const session = useCastSession();
   const wasResumed = useSession(({ cast, connection }) => connection === 'connected' && !!cast && cast.startSec > 0);
-  const { pageUrl: url } = detailsOf(item);
+  const startOver = () => session.cast({ media: item, startSec: 0 });
+  return wasResumed && <Button tone="link" icon="refresh" label={t('remote.startOver')} onPress={startOver} />;
+});
 
-  return (
-    <View style={styles.shortcuts}>
-      {wasResumed && (
-        <Button
-          tone="link"
-          icon="refresh"
-          label={t('remote.startOver')}
-          onPress={() => session.cast({ media: item, startSec: 0 })}
-        />
-      )}
-      {url ? (
-        <Button
-          tone="link"
-          icon="compass-outline"
-          label={t('remote.openPage')}
-          onPress={() => navigation.navigate('Home', { screen: 'Browser', params: { url } })}
-        />
-      ) : null}
-    </View>
-  );
-}
+const OpenPage = memo(function OpenPage({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('Home', { screen: 'Browser', params: { url } });
+  return <Button tone="link" icon="compass-outline" label={t('remote.openPage')} onPress={open} />;
+});
 
 const useStyles = themedStyles((colors) => ({
   controls: { gap: space.xs },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -6,15 +6,22 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useDialogs } from '../../components/dialogs/context';
 import { Group, IconWell, Row, SectionHeading } from '../../components/kit';
 import { useQueue, useWaitingItems } from '../../features/queue/context';
+import type { QueueItem } from '../../features/queue/item';
 import { layout } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { QueueRow } from './QueueRow';
 
 /** `above` scrolls with the queue, which has to own the scrolling to stay virtualised. */
 export function QueueList({ above }: { above?: ReactNode }) {
+  const items = useWaitingItems();
+  const lagging = useDeferredValue(items);
+  // Rows come and go after the controls have answered. A reorder cannot wait, or the dropped row would jump back.
+  return <Rows above={above} items={lagging.length === items.length ? items : lagging} />;
+}
+
+const Rows = memo(function Rows({ above, items }: { above: ReactNode; items: QueueItem[] }) {
   const { t } = useTranslation();
   const queue = useQueue();
-  const items = useWaitingItems();
   // Sideways drags are left to the sliders.
   const upAndDown = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
 
@@ -46,7 +53,7 @@ export function QueueList({ above }: { above?: ReactNode }) {
       }
     />
   );
-}
+});
 
 function QueueHeading({ count }: { count: number }) {
   const { t } = useTranslation();

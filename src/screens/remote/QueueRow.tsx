@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -22,19 +22,28 @@ interface Props {
 
 const activation = [{ name: 'activate' }];
 
-export const QueueRow = memo(function QueueRow({ item, isFirst, isLast }: Props) {
+/** The list hands out a new `drag` whenever a row's place changes, which would repaint all rows as the queue advances. */
+export function QueueRow(props: Props) {
+  const drag = useReorderableDrag();
+  const latestDrag = useRef(drag);
+  useLayoutEffect(() => {
+    latestDrag.current = drag;
+  });
+  return <RowContent {...props} drag={useCallback(() => latestDrag.current(), [])} />;
+}
+
+const RowContent = memo(function RowContent({ item, isFirst, isLast, drag }: Props & { drag(): void }) {
   const { t } = useTranslation();
   const queue = useQueue();
   const cast = useCast();
   const notices = useNotices();
   const dialogs = useDialogs();
-  const drag = useReorderableDrag();
   const { isNarrow } = useBreakpoints();
   const details = detailsOf(item);
   const { title, durationSec, isLive } = details;
 
   const remove = () => queue.remove(({ id }) => id === item.id);
-  const play = () => notices.watch(cast({ media: item }).then((started) => started && remove()));
+  const play = () => notices.watch(cast({ media: item }, { stayHere: true }).then((started) => started && remove()));
 
   // The queue may advance while the menu is open, so the place is read when the choice is made.
   function move(to: (from: number) => number) {

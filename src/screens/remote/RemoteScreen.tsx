@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { NoWifiBanner } from '../../components/casting/NoWifiBanner';
 import { TabPage } from '../../components/Page';
-import { useWaitingItems } from '../../features/queue/context';
+import { useQueue } from '../../features/queue/context';
 import { useSession } from '../../features/session/context';
 import { layout, useBreakpoints } from '../../theme/layout';
 import { space } from '../../theme/tokens';
@@ -16,7 +17,7 @@ export function RemoteScreen() {
   const { t } = useTranslation();
   const { isTablet } = useBreakpoints();
   const hasItem = useSession(({ cast }) => cast !== null);
-  const showsQueue = useWaitingItems().length > 0 || hasItem;
+  const showsQueue = useStore(useQueue().store, ({ waiting }) => waiting.length > 0) || hasItem;
 
   return (
     <TabPage title={t('remote.title')} scrolls={false}>
