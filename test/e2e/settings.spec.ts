@@ -2,7 +2,7 @@ import { version } from '../../package.json';
 import { palettes } from '../../src/theme/tokens';
 import { expect, test } from './support/fixture';
 import { someEvenings } from './support/historyEntries';
-import { manyFiles } from './support/manyFiles';
+import { stockManyFiles } from './support/manyFiles';
 import { button } from './support/watching';
 
 /** Runs in the page. `drawn` gathers every scheme that was ever in it, however briefly. */
@@ -57,7 +57,8 @@ test('the last TV is connected at launch until auto-connect is switched off', as
 });
 
 test('Settings adds up the files, clears history after asking, and leads to About', async ({ world, app, page }) => {
-  await app.seed({ history: someEvenings(world.site), files: manyFiles(world, 6) });
+  await app.seed({ history: someEvenings(world.site) });
+  await stockManyFiles(world, 6);
   await app.openTab('Settings');
   await expect(page.getByText('570 MB')).toBeVisible();
   await expect(page.getByText('480 MB').locator('..')).toHaveText('Videos2 files480 MB');

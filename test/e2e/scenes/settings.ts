@@ -1,5 +1,5 @@
 import { someEvenings } from '../support/historyEntries';
-import { manyFiles } from '../support/manyFiles';
+import { stockManyFiles } from '../support/manyFiles';
 import { button } from '../support/watching';
 
 async function open({ app, page }, ...rows) {
@@ -13,7 +13,8 @@ export const scenes = [
   {
     name: 'in use',
     async arrange(world) {
-      await world.app.seed({ history: someEvenings(world.site), files: manyFiles(world, 33) });
+      await world.app.seed({ history: someEvenings(world.site) });
+      await stockManyFiles(world, 33);
       await open(world);
     },
   },

@@ -35,7 +35,6 @@ export async function startWorld(page, options = {}) {
     ...home,
     page,
     errors,
-    dataFolder,
     tv: home.tvs[0],
     phone: home.host.controls.phone,
     app: driveApp(page, home),
