@@ -1,19 +1,23 @@
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KitProvider, StatusPanel } from '../../components/kit';
+import { layout } from '../../theme/layout';
 
 /** Takes the whole screen when the app itself cannot be shown. */
 export function Breakdown({ cause, onRetry }: { cause: 'storageFailed' | 'crashed'; onRetry(): void }) {
   const { t } = useTranslation();
   return (
     <KitProvider>
-      <StatusPanel
-        tone="problem"
-        icon="alert-circle"
-        title={t(`common.${cause}.title`)}
-        message={t(`common.${cause}.message`)}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
+      <View style={[layout.fill, layout.column]}>
+        <StatusPanel
+          tone="problem"
+          icon="alert-circle"
+          title={t(`common.${cause}.title`)}
+          message={t(`common.${cause}.message`)}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      </View>
     </KitProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { Button as GluestackButton } from '@gluestack-ui/themed';
+import { useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { opacity, radius, sizes, space } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -21,11 +22,10 @@ interface Props extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-// When the theme changes, gluestack goes back to the state that a button first had, so the prop does the dimming.
-const states = { ':active': { opacity: opacity.pressed }, ':disabled': { opacity: 1 } };
-
 export function Button({ label, spokenLabel, icon, tone = 'primary', busy, disabled, onPress, style }: Props) {
   const { ink, backgroundColor } = useTone(tone);
+  // When the theme changes, gluestack's own state styles go back to those that the button first had.
+  const [isPressed, setIsPressed] = useState(false);
   const isDisabled = disabled || busy;
   const isLink = tone === 'link';
   return (
@@ -33,12 +33,12 @@ export function Button({ label, spokenLabel, icon, tone = 'primary', busy, disab
       aria-label={spokenLabel ?? label}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      sx={states}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
       style={StyleSheet.flatten([
         styles.button,
         isLink && styles.link,
-        { backgroundColor },
-        isDisabled && styles.disabled,
+        { backgroundColor, opacity: isDisabled ? opacity.disabled : isPressed ? opacity.pressed : 1 },
         style,
       ])}
     >
@@ -61,6 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   link: { minHeight: sizes.touch, paddingHorizontal: 0, gap: space.xs },
-  disabled: { opacity: opacity.disabled },
   label: { flexShrink: 1 },
 });

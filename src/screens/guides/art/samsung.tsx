@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { Rect } from 'react-native-svg';
 import { usePaints } from '../../../theme/paints';
-import { Beacon, Glyph, Pill, Ripple, Scribble, Trail, Word } from './marks';
+import { Beacon, Glyph, Pill, Ripple, Trail, Word } from './marks';
 import { MatchingPair, Stopping, SwipeDown } from './mirroring';
 import { Toggles, TvList } from './phoneScreens';
 import { CloseUp, Hand, Tv } from './things';
