@@ -34,6 +34,8 @@ export interface MirrorOnlyDevice {
 export interface LoadDetails {
   title: string;
   posterUrl: string | null;
+  /** As far as the app knows it. */
+  durationSec: number | null;
   isLive: boolean;
   segmentFormat: 'fmp4' | 'ts' | null;
 }

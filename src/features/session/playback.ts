@@ -33,10 +33,9 @@ interface PlaybackEvents {
 export type Playback = ReturnType<typeof createPlayback>;
 
 function loadDetailsOf(item: QueueItem): LoadDetails {
-  if (item.sourceType === 'file')
-    return { title: item.file.title, posterUrl: null, isLive: false, segmentFormat: null };
-  const { title, posterUrl, isLive, segmentFormat } = item.video;
-  return { title, posterUrl, isLive, segmentFormat };
+  const { title, durationSec, isLive } = detailsOf(item);
+  const { posterUrl = null, segmentFormat = null } = item.sourceType === 'web' ? item.video : {};
+  return { title, posterUrl, durationSec, isLive, segmentFormat };
 }
 
 /** Takes one item to the TV and follows it to its end. */

@@ -31,7 +31,14 @@ export type Loading = ReturnType<typeof startLoading>;
 export function startLoading(parts: LoadingParts, item: Item, playback: Playback, startSec: number) {
   const { renderer, timings, inTurn, onOutcome } = parts;
   const work = new AbortController();
-  let startUp: StartUp = { ...justLoaded, playback, startSec, previousUrl: null, stallMs: timings.playbackStartMs / 2 };
+  let startUp: StartUp = {
+    ...justLoaded,
+    playback,
+    startSec,
+    expectedSec: item.durationSec,
+    previousUrl: null,
+    stallMs: timings.playbackStartMs / 2,
+  };
   let isHandedOver = false;
   let isAbandoned = false;
 

@@ -19,6 +19,8 @@ const report = (playback: Playback): Step => ({ do: 'report', playback });
 export interface StartUp {
   playback: Playback;
   startSec: number;
+  /** The item's length as the app knows it, for a TV that is never caught reporting one. */
+  expectedSec: number | null;
   previousUrl: string | null;
   /** A seek that freezes the picture for this long is given up. */
   stallMs: number;
@@ -74,8 +76,10 @@ function playedSec({ loadedAt, activeAt, last }: StartUp, { positionSec, at }: R
 }
 
 function stoppedEarly(startUp: StartUp, reading: Reading): Step {
-  const { playback, seeks, last } = startUp;
-  const durationSec = playback.kind === 'timed' ? (last?.durationSec ?? reading.durationSec) : null;
+  const { playback, seeks, last, startSec, expectedSec } = startUp;
+  // A saved position is not given up on a guess.
+  const guessedSec = startSec === 0 && expectedSec ? expectedSec : null;
+  const durationSec = playback.kind === 'timed' ? (last?.durationSec ?? reading.durationSec ?? guessedSec) : null;
   // A short clip can be over before a clock that counts whole seconds has moved, or between two slow readings.
   if (!reading.hasError && isAtEnd(playedSec(startUp, reading), durationSec)) {
     return report(ended(withStatus(playback, { durationSec }), 'finished'));

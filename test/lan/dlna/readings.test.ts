@@ -35,7 +35,11 @@ test('a command that the TV acknowledged and ignored is believed only for a mome
 
 function lastStep(startSec, rows) {
   const playback = withStatus(nothingPlaying, { state: 'loading', url });
-  let startUp = afterPlay({ ...justLoaded, playback, startSec, previousUrl: url, stallMs: 15_000 }, true, 0);
+  let startUp = afterPlay(
+    { ...justLoaded, playback, startSec, expectedSec: 4, previousUrl: url, stallMs: 15_000 },
+    true,
+    0,
+  );
   let step;
   for (const next of rows.map(reading)) {
     expect(step?.do ?? 'wait').toMatch(/wait|seek/);
@@ -52,6 +56,8 @@ describe('starting', () =>
     ['a clip that is over before its clock moves', 0, 'finished', [[0, 'playing', 0, { durationSec: 1 }], [1, 'stopped', 0]]],
     ['a clip that is first seen near its end', 0, 'finished', [[5, 'playing', 5, { durationSec: 6 }], [6, 'stopped', 0]]],
     ['a clip that passes between two readings', 0, 'finished', [[0, 'playing', 0, { durationSec: null }], [6, 'stopped', 0, { durationSec: 6 }]]],
+    ['a clip whose length the TV never tells', 0, 'finished', [[0, 'playing', 0, { durationSec: null }], [5, 'stopped', 0, { durationSec: null }]]],
+    ['a dead link of known length', 0, 'failed', [[0, 'playing', 0, { durationSec: null }], [0.3, 'stopped', 0, { durationSec: null }]]],
     ['a dead link, with the end of the clip before', 0, 'failed', [[0, 'playing', 6, { durationSec: 6 }], [0.3, 'stopped', 6]]],
     ['with the duration of the clip before', 300, 'wait', [[0, 'playing', 0, { durationSec: 4 }]]],
     ['with a seek that freezes the picture', 300, 'reload', [[0, 'playing', 0], [1, 'playing', 300], [17, 'playing', 300]]],
