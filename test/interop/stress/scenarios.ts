@@ -90,8 +90,11 @@ const survivesOutage = (castable, comesBackAt) => async (room) => {
 const webFilm = ({ url }) => linkTo(url('film.mp4'));
 const ownFilm = () => fileNamed('film.mp4');
 
+/** Which packets are lost is left to chance, so the benchmark runs this one and counts. */
+export const LOSSY_QUEUE = 'plays a whole queue of web videos and files with 10% of the packets lost';
+
 export const scenarios = {
-  async 'plays a whole queue of web videos and files with 10% of the packets lost'(room) {
+  async [LOSSY_QUEUE](room) {
     const { session, queue, shows, faults } = await openPhone(room);
     const items = range(6).map((at) => (at % 2 ? fileNamed('clip.mp4', 4) : linkTo(room.url(`clip.mp4?${at}`), 4)));
     const finished = new Map();
