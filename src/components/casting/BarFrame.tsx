@@ -13,9 +13,11 @@ interface Times {
   durationSec: number;
 }
 
-interface Props extends Times {
+interface Props {
   item: Castable;
-  status: string;
+  /** These two follow the clock by themselves, so that a tick repaints nothing else. */
+  status: ReactNode;
+  progress: ReactNode;
   openLabel: string;
   onOpen(): void;
   onDismiss?(): void;
@@ -26,8 +28,11 @@ interface Props extends Times {
 export const clockLine = ({ positionSec, durationSec }: Times) =>
   formatClock(positionSec) + (durationSec > 0 ? ` / ${formatClock(durationSec)}` : '');
 
+export const progressLine = ({ positionSec, durationSec }: Times) =>
+  durationSec > 0 && <ProgressLine value={positionSec / durationSec} />;
+
 /** One item in the now-playing bar. */
-export function BarFrame({ item, status, openLabel, onOpen, onDismiss, positionSec, durationSec, children }: Props) {
+export function BarFrame({ item, status, openLabel, onOpen, onDismiss, progress, children }: Props) {
   const { t } = useTranslation();
   const { isNarrow } = useBreakpoints();
   const { kind, title } = detailsOf(item);
@@ -55,7 +60,7 @@ export function BarFrame({ item, status, openLabel, onOpen, onDismiss, positionS
         )}
         <View style={[layout.centered, styles.control]}>{children}</View>
       </View>
-      {durationSec > 0 && <ProgressLine value={positionSec / durationSec} />}
+      {progress}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { joinDetails } from '../../i18n/format';
 import { themedStyles } from '../../theme/context';
 import { Icon, IconButton, Spinner } from '../kit';
 import { SongBar } from '../media/SongBar';
-import { BarFrame, clockLine } from './BarFrame';
+import { BarFrame, clockLine, progressLine } from './BarFrame';
 
 /** `atScreenEdge` is for a screen with no tab bar beneath. */
 export function NowPlayingBar({ atScreenEdge }: { atScreenEdge?: boolean }) {
@@ -32,20 +32,7 @@ export function NowPlayingBar({ atScreenEdge }: { atScreenEdge?: boolean }) {
 function CastBar({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, kind, isLive } = detailsOf(item);
-  const { tv, state, ...times } = useSession(({ tv, state, positionSec, durationSec }) => ({
-    tv,
-    state,
-    positionSec,
-    durationSec,
-  }));
-
-  function status() {
-    if (state !== 'playing' && state !== 'paused') return t(`tv.state.${state}`);
-    if (kind === 'photo') return t('tv.state.showing');
-    return isLive ? t('common.live') : clockLine(times);
-  }
-
+  const { title, kind } = detailsOf(item);
   const destination =
     kind === 'audio'
       ? { openLabel: t('media.player.open', { title }), onOpen: () => navigation.navigate('MusicPlayer') }
@@ -55,10 +42,29 @@ function CastBar({ item }: { item: QueueItem }) {
         };
 
   return (
-    <BarFrame {...times} {...destination} item={item} status={joinDetails(tv?.name, status())}>
+    <BarFrame {...destination} item={item} status={<CastStatus item={item} />} progress={<CastProgress />}>
       <MainControl />
     </BarFrame>
   );
+}
+
+const useTimes = () => useSession(({ positionSec, durationSec }) => ({ positionSec, durationSec }));
+
+const CastProgress = () => progressLine(useTimes());
+
+function CastStatus({ item }: { item: QueueItem }) {
+  const { t } = useTranslation();
+  const { kind, isLive } = detailsOf(item);
+  const { tv, state } = useSession(({ tv, state }) => ({ tv, state }));
+  const times = useTimes();
+
+  function status() {
+    if (state !== 'playing' && state !== 'paused') return t(`tv.state.${state}`);
+    if (kind === 'photo') return t('tv.state.showing');
+    return isLive ? t('common.live') : clockLine(times);
+  }
+
+  return joinDetails(tv?.name, status());
 }
 
 function MainControl() {
