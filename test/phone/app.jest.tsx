@@ -5,17 +5,13 @@ import { HomeTabs } from '../../src/app/navigation/HomeTabs';
 import { ServicesProvider } from '../../src/app/ServicesProvider';
 import { answerRequest, reactNativeModules } from './support/nativeModules';
 import { isAndroid, phone, settle } from './support/phone';
-import { routeParams as filesParams } from './support/files';
 import { routeParams as mediaParams } from './support/media';
 import { routeParams as captureParams } from './support/capture';
-import { routeParams as transferParams } from './support/transfer';
 
 /** For the screens that take any. */
 const params = {
-  ...filesParams,
   ...mediaParams,
   ...captureParams,
-  ...transferParams,
   Browser: { url: 'http://127.0.0.1/films' },
   Guide: { guide: 'mirroring' },
 };

@@ -2,10 +2,8 @@ import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { queries } from '../../../src/app/providers/queries';
 import { expoModules, reactNativeModules } from './nativeModules';
 import { phone, resetPhone } from './phone';
-import './files';
 import './media';
 import './capture';
-import './transfer';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
