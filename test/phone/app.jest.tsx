@@ -6,12 +6,10 @@ import { ServicesProvider } from '../../src/app/ServicesProvider';
 import { answerRequest, reactNativeModules } from './support/nativeModules';
 import { isAndroid, phone, settle } from './support/phone';
 import { routeParams as mediaParams } from './support/media';
-import { routeParams as captureParams } from './support/capture';
 
 /** For the screens that take any. */
 const params = {
   ...mediaParams,
-  ...captureParams,
   Browser: { url: 'http://127.0.0.1/films' },
   Guide: { guide: 'mirroring' },
 };

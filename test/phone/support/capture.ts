@@ -1,8 +1,6 @@
 import { expoModules } from './nativeModules';
 import { isAndroid } from './phone';
 
-export const routeParams = {};
-
 /** The newest native recorder, and whether a call holds the microphone. */
 export const microphone = { recorder: null, isInCall: false };
 
