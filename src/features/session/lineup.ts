@@ -49,14 +49,15 @@ export function createLineup(core: SessionCore, playback: Playback) {
   }
 
   function isAgain({ media, playlist: list }: CastRequest) {
-    const { cast } = core.now();
+    const [{ cast }, { current }] = [core.now(), queue.store.getState()];
+    if (current?.id !== cast?.item.id) return media.refId === current?.refId;
     const sameEntry = media.sourceType === 'web' && media.entryId !== null && media.entryId === cast?.entryId;
     return sameEntry || media.refId === cast?.item.refId || (!!list && list === store.getState().request?.playlist);
   }
 
   function cast(request: CastRequest) {
-    const { currentItemId } = core.now();
-    if (isAgain(request)) queue.remove(({ id }) => id === currentItemId);
+    const { current } = queue.store.getState();
+    if (isAgain(request)) queue.remove(({ id }) => id === current?.id);
     setRequest(request);
     playback.start(queue.insertAsCurrent(request.media), { startSec: request.startSec });
   }

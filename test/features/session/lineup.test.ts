@@ -85,6 +85,14 @@ describe('what plays next', () => {
     expect(room.tv.read().state).toBe('stopped');
   });
 
+  it('has no Previous that leads to the same film, after a resume the next day', async () => {
+    const room = await inLivingRoom();
+    await room.watchUntil(252);
+    await room.restart();
+    await room.cast();
+    expect(room.session.canStep('previous')).toBe(false);
+  });
+
   it('is never a deleted file', async () => {
     const room = await inLivingRoom();
     await room.cast(aSong('one'));
