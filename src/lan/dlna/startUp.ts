@@ -58,8 +58,15 @@ function confirm({ playback }: StartUp, reading: Reading, missedStart = playback
   return report(follow(withStatus(playback, { state: 'playing', missedStart }), reading));
 }
 
+/** While the answer to Play was lost, a clip ran out: the TV knows its length, and has let go of its URL. */
+function hasPlayedUnseen({ startSec, expectedSec, loadedAt }: StartUp, { url, durationSec, hasError, at }: Reading) {
+  if (startSec > 0 || url !== null || hasError || !expectedSec || !durationSec) return false;
+  return Math.abs(durationSec - expectedSec) <= 1 && at - loadedAt >= durationSec * 1000;
+}
+
 function beforePlaying(startUp: StartUp, reading: Reading): Step {
   const { playback, plays } = startUp;
+  if (hasPlayedUnseen(startUp, reading)) return report(ended(playback, 'finished'));
   const waitedMs = reading.at - plays.at;
   if (plays.taken === 0) return waitedMs >= graceAfter(plays.offered) / 3 ? { do: 'play' } : WAIT;
   if (waitedMs < GRACE_MS) return WAIT;

@@ -57,6 +57,8 @@ describe('starting', () =>
     ['a clip that is first seen near its end', 0, 'finished', [[5, 'playing', 5, { durationSec: 6 }], [6, 'stopped', 0]]],
     ['a clip that passes between two readings', 0, 'finished', [[0, 'playing', 0, { durationSec: null }], [6, 'stopped', 0, { durationSec: 6 }]]],
     ['a clip whose length the TV never tells', 0, 'finished', [[0, 'playing', 0, { durationSec: null }], [5, 'stopped', 0, { durationSec: null }]]],
+    ['a clip that ran out before the first reading', 0, 'finished', [[6, 'stopped', 0, { durationSec: 4, url: null }]]],
+    ['a clip that the TV has yet to start', 0, 'play', [[6, 'stopped', 0, { durationSec: 4 }]]],
     ['a dead link of known length', 0, 'failed', [[0, 'playing', 0, { durationSec: null }], [0.3, 'stopped', 0, { durationSec: null }]]],
     ['a dead link, with the end of the clip before', 0, 'failed', [[0, 'playing', 6, { durationSec: 6 }], [0.3, 'stopped', 6]]],
     ['with the duration of the clip before', 300, 'wait', [[0, 'playing', 0, { durationSec: 4 }]]],
