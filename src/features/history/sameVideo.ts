@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util/attempt';
+import { parseUrl } from '../../shared/parseUrl';
 import type { WebVideo } from '../detection/webVideo';
 import type { WebHistoryEntry } from './entry';
 
@@ -11,10 +11,8 @@ const NAMING_PARAMETER = /^(id|v|vid|video|video_?id|ep|episode|season|part|file
 const NUMBERED_FOLDER = /^(s\d+)?(s|season|e|ep|episode|part|chapter)?[-_]?\d{1,3}$/i;
 const TOKEN = /(?=[a-z]*\d)[a-z\d]{12,}/i;
 
-const parse = (url: string) => attempt(() => new URL(url))[1];
-
 function pageOf({ pageUrl }: WebVideo): string {
-  const url = parse(pageUrl);
+  const url = parseUrl(pageUrl);
   if (!url) return pageUrl;
   const query = [...url.searchParams].filter(([name]) => !TRACKING_PARAMETER.test(name));
   return JSON.stringify([url.host, url.pathname.replace(/\/$/, ''), query, url.hash]);
@@ -35,7 +33,7 @@ function namesIn(url: URL | null): string {
 function likeness(one: WebVideo, other: WebVideo): number {
   if (one.durationSec === null || other.durationSec === null) return 0;
   if (Math.abs(one.durationSec - other.durationSec) > SAME_DURATION_SEC || pageOf(one) !== pageOf(other)) return 0;
-  const [oneUrl, otherUrl] = [parse(one.mediaUrl), parse(other.mediaUrl)];
+  const [oneUrl, otherUrl] = [parseUrl(one.mediaUrl), parseUrl(other.mediaUrl)];
   if (namesIn(oneUrl) !== namesIn(otherUrl)) return 0;
   return Number(oneUrl?.pathname === otherUrl?.pathname) + Number(one.title === other.title);
 }

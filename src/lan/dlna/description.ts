@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit/util/attempt';
+import { parseUrl } from '../../shared/parseUrl';
 import { z } from 'zod';
 import type { MirrorOnlyDevice } from '../../ports/castDriver';
 import { CastError } from '../../shared/castError';
@@ -63,7 +63,7 @@ function identify(node: DeviceNode, address: string): MirrorOnlyDevice {
 
 /** The URL, if it is plain HTTP to that host. No device gets to send the phone anywhere but to itself. */
 export function urlOnHost(address: string, reference: string, base?: string): string | null {
-  const [, url] = attempt(() => new URL(reference, base));
+  const url = parseUrl(reference, base);
   const staysThere = url?.protocol === 'http:' && url.hostname === address && !url.username && !url.password;
   return staysThere && url.href.length <= MAX_URL_CHARACTERS ? url.href : null;
 }

@@ -1,20 +1,18 @@
-import { attempt } from 'es-toolkit/util/attempt';
+import { parseUrl } from '../../../shared/parseUrl';
 import { limits } from '../../../injected/detector/messages';
 import { formatOfPath } from '../../../shared/videoFormats';
-
-const parse = (link: string, base?: string) => attempt(() => new URL(link, base))[1];
 
 /** The URL as a browser would request it, if it is http(s) and within the limit. */
 export function webUrl(link: string | undefined, base?: string): string | undefined {
   if (!link?.trim() || link.length > limits.url) return undefined;
-  const url = parse(link, base)?.href.replace(/#.*/, '') ?? '';
+  const url = parseUrl(link, base)?.href.replace(/#.*/, '') ?? '';
   return /^https?:/.test(url) && url.length <= limits.url ? url : undefined;
 }
 
 /** Whether the address is a video itself and not a page. */
 export const isDirectMediaLink = (url: string): boolean => !!formatOfPath(webUrl(url) ?? '');
 
-export const hostOf = (url: string) => parse(url)?.hostname.toLowerCase().replace(/\.+$/, '') ?? '';
+export const hostOf = (url: string) => parseUrl(url)?.hostname.toLowerCase().replace(/\.+$/, '') ?? '';
 
 const reach = { internet: 0, lan: 1, device: 2 };
 const LAN_IPV4 =
